@@ -1,0 +1,22 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const CORE_PREFIX = '#core/';
+const core = path.resolve(__dirname, '../core');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [__dirname, core, path.resolve(__dirname, '../node_modules')];
+
+// Metro looks for a platform's twin (`photos.web.js`) only when an import has no extension.
+const withoutExtension = (name) => (name.startsWith('.') ? name.replace(/\.js$/, '') : name);
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (name.startsWith(CORE_PREFIX)) {
+    return { type: 'sourceFile', filePath: path.join(core, name.slice(CORE_PREFIX.length)) };
+  }
+  const isOurs = !context.originModulePath.includes('node_modules');
+  return context.resolveRequest(context, isOurs ? withoutExtension(name) : name, platform);
+};
+
+module.exports = config;
