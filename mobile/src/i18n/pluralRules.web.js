@@ -1,0 +1,2 @@
+// Browsers have Intl.PluralRules, so the web app leaves the phone's polyfill out.
+export {};
