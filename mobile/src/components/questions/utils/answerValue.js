@@ -1,0 +1,2 @@
+/** What an answer chose: an option's id or a scale's number. */
+export const valueOf = (answer) => answer.optionId ?? answer.scale;
