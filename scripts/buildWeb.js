@@ -55,7 +55,13 @@ function exportApp(folder) {
       cwd: mobile,
       // Progress goes to stderr, since `npm pack --json` passes this script's stdout on.
       stdio: ['ignore', process.stderr, process.stderr],
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        ...process.env,
+        NODE_ENV: 'production',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        WEB_BASE_URL: '/app',
+      },
     },
   );
   if (status !== 0) throw new Error('The web app could not be built; the cause is above.');
