@@ -60,11 +60,11 @@ export const openingQuestions = [
     'bright-side': { sunrise: 2 },
   }),
   choice('emotion', 'sad-film', {
-    sobbing: { volcano: 2, seashell: 1 },
     lingering: { moon: 2 },
     checking: { seashell: 2, moon: 1, volcano: 1 },
     joking: { confetti: 2, sunrise: 1 },
     hopeful: { sunrise: 2, confetti: 1 },
+    sobbing: { volcano: 2, seashell: 1 },
   }),
   choice('mind', 'wild-fact', {
     'prove-it': { flint: 2, library: 1 },
@@ -74,26 +74,26 @@ export const openingQuestions = [
     'their-joy': { seashell: 2, confetti: 1 },
   }),
   choice('love', 'moving-away', {
-    'sunday-call': { lighthouse: 2, ember: 1 },
-    letters: { quill: 2, sailboat: 1 },
     'all-day': { ivy: 2, quill: 1 },
     countdown: { ember: 2, lighthouse: 1, ivy: 1 },
     visit: { sailboat: 2 },
+    'sunday-call': { lighthouse: 2, ember: 1 },
+    letters: { quill: 2, sailboat: 1 },
   }),
   scale('desire', 'lovely-life', { meadow: 1, honey: 1, summit: -1, magnet: -1 }),
   choice('risk', 'forked-trail', {
+    slowest: { lighthouse: 2, clock: 1 },
+    'route-plan': { clock: 2, lighthouse: 1, kite: 1 },
     'steep-way': { waterfall: 2, dice: 1 },
     coin: { dice: 2, waterfall: 1 },
     'own-way': { kite: 2 },
-    slowest: { lighthouse: 2, clock: 1 },
-    'route-plan': { clock: 2, lighthouse: 1, kite: 1 },
   }),
   choice('emotion', 'queue-jumper', {
-    'for-everyone': { shield: 2, flint: 1, volcano: 1 },
     'flare-up': { volcano: 2, shield: 1 },
     unbothered: { lake: 2 },
     commentary: { confetti: 2, lake: 1 },
     excuse: { flint: 2, confetti: 1 },
+    'for-everyone': { shield: 2, flint: 1, volcano: 1 },
   }),
   choice('mind', 'quiz-team', {
     'odd-facts': { library: 2, chessboard: 1 },
@@ -112,10 +112,10 @@ export const openingQuestions = [
   }),
   scale('risk', 'nothing-booked', { dice: 1, sailboat: 1, anchor: -1, clock: -1 }),
   choice('emotion', 'rained-out', {
+    run: { dice: 2, sunrise: 1 },
+    rainbow: { sunrise: 2, dice: 1, hearth: 1 },
     'only-water': { lake: 2 },
     'reminds-me': { moon: 2, lake: 1 },
     soup: { hearth: 2, moon: 1 },
-    run: { dice: 2, sunrise: 1 },
-    rainbow: { sunrise: 2, dice: 1, hearth: 1 },
   }),
 ];

@@ -6,28 +6,44 @@ const PRIOR_TOUCHES = 4;
 /** The spread of the weight that one answer gives a pattern. */
 const ANSWER_SPREAD = 1.2;
 
-const patternsOf = (bank, slot) => bank.effects[slot][0].map(([pattern]) => pattern);
-
-/** For each pattern, how much one more answer about it is worth: most when it may lead and is little measured. */
-function worthOfPatterns(sums, touches) {
-  const estimates = sums.map((sum, pattern) => sum / (touches[pattern] + PRIOR_TOUCHES));
-  const lead = Math.max(...estimates);
-  return estimates.map((estimate, pattern) => {
-    const doubt = ANSWER_SPREAD / Math.sqrt(touches[pattern] + PRIOR_TOUCHES);
-    return doubt ** 2 * Math.exp((estimate - lead) / doubt);
-  });
+/** What one more answer about a pattern is worth: most when it may lead and is little measured. */
+function worthOf(gapToLead, touches) {
+  const doubt = ANSWER_SPREAD / Math.sqrt(touches + PRIOR_TOUCHES);
+  return doubt * doubt * Math.exp(-gapToLead / doubt);
 }
 
-function mostTelling(bank, codes, slots) {
+function placeOfWorthiest(bank, slots, worth) {
+  let best = { place: 0, total: 0 };
+  slots.forEach((slot, place) => {
+    let total = 0;
+    for (const touch of bank.effects[slot][0]) total += worth[touch[0]];
+    if (total > best.total) best = { place, total };
+  });
+  return best.place;
+}
+
+/**
+ * Each pick counts as measured before the next is made, so that a list answered offline does not
+ * dwell on one pattern.
+ */
+function mostTelling(bank, codes, slots, count) {
   const { sums, touches } = tally(bank, codes);
-  const worth = worthOfPatterns(sums, touches);
-  return slots
-    .map((slot) => ({
-      slot,
-      value: patternsOf(bank, slot).reduce((total, pattern) => total + worth[pattern], 0),
-    }))
-    .sort((a, b) => b.value - a.value)
-    .map(({ slot }) => slot);
+  const estimates = sums.map((sum, pattern) => sum / (touches[pattern] + PRIOR_TOUCHES));
+  const lead = Math.max(...estimates);
+  const worthAt = (pattern) => worthOf(lead - estimates[pattern], touches[pattern]);
+  const worth = estimates.map((_, pattern) => worthAt(pattern));
+
+  const left = [...slots];
+  const picked = [];
+  while (picked.length < count && left.length > 0) {
+    const [slot] = left.splice(placeOfWorthiest(bank, left, worth), 1);
+    picked.push(slot);
+    for (const [pattern] of bank.effects[slot][0]) {
+      touches[pattern] += 1;
+      worth[pattern] = worthAt(pattern);
+    }
+  }
+  return picked;
 }
 
 /**
@@ -37,11 +53,15 @@ function mostTelling(bank, codes, slots) {
 export function nextQuestions(bank, codes, { skippedSlots = [], count = 1 } = {}) {
   const isOpen = (slot) => bank.questions[slot].active && !codes[slot];
   const skipped = new Set(skippedSlots);
-  const fresh = [...bank.questions.keys()].filter((slot) => isOpen(slot) && !skipped.has(slot));
-  const shared = fresh.filter((slot) => slot < ANSWERS_FOR_ARCHETYPE);
+  const shared = [];
+  const others = [];
+  for (let slot = 0; slot < bank.questions.length; slot++) {
+    if (!isOpen(slot) || skipped.has(slot)) continue;
+    (slot < ANSWERS_FOR_ARCHETYPE ? shared : others).push(slot);
+  }
   return [
     ...shared,
-    ...mostTelling(bank, codes, fresh.slice(shared.length)),
+    ...mostTelling(bank, codes, others, count - shared.length),
     ...[...skipped].filter(isOpen),
   ].slice(0, count);
 }
