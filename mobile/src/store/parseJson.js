@@ -1,0 +1,8 @@
+/** JSON text as a value, or null if it was damaged. */
+export function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
