@@ -2,18 +2,18 @@ import { choice, scale } from './questionForms.js';
 
 export const emotionQuestions = [
   choice('emotion', 'stuck-lift', {
-    resting: { lake: 2, sunrise: 1, clock: 1 },
+    resting: { lake: 2, sunrise: 1, clock: 0 },
     'stand-up': { confetti: 2 },
     'nervous-one': { seashell: 2, lake: 1 },
-    'any-minute': { sunrise: 2, confetti: 1, seashell: 1 },
+    'any-minute': { sunrise: 2, confetti: 1, seashell: 1, clock: 0 },
     rescheduling: { clock: 2 },
   }),
   choice('emotion', 'inner-weather', {
     brightening: { sunrise: 2, lake: 1, volcano: 1 },
-    autumn: { moon: 2 },
+    autumn: { moon: 2, kaleidoscope: 0 },
     'purple-snow': { kaleidoscope: 2, moon: 1 },
     still: { lake: 2, sunrise: 1 },
-    thunder: { volcano: 2, kaleidoscope: 1 },
+    thunder: { volcano: 2, kaleidoscope: 0 },
   }),
   scale('emotion', 'more-ahead', { sunrise: 1, bridge: 1, moon: -1, lighthouse: -1 }),
   choice('emotion', 'terrible-day', {
@@ -24,8 +24,8 @@ export const emotionQuestions = [
     'funny-story': { confetti: 2, volcano: 1 },
   }),
   choice('emotion', 'friend-crying', {
-    'feel-it': { seashell: 2, volcano: 1, hearth: 1 },
-    laugh: { confetti: 2 },
+    'feel-it': { seashell: 2, hearth: 1, volcano: 0 },
+    laugh: { confetti: 2, volcano: 0 },
     steady: { lake: 2, seashell: 1 },
     furious: { volcano: 2, confetti: 0 },
     tea: { hearth: 2, lake: 1, confetti: 0 },
@@ -40,8 +40,8 @@ export const emotionQuestions = [
   choice('emotion', 'end-of-summer', {
     'autumn-ahead': { sunrise: 2 },
     howl: { volcano: 2, moon: 1 },
-    'warm-skin': { honey: 2, sunrise: 1 },
-    'next-june': { ember: 2, honey: 1 },
+    'warm-skin': { honey: 2, sunrise: 0 },
+    'next-june': { ember: 2, honey: 1, sunrise: 0 },
     'missing-it': { moon: 2, ember: 1, volcano: 1 },
   }),
   choice('emotion', 'lost-final', {
@@ -67,32 +67,32 @@ export const emotionQuestions = [
     shriek: { volcano: 2, confetti: 1 },
   }),
   choice('emotion', 'childhood-street', {
-    'sweet-ache': { moon: 2, telescope: 1, library: 1 },
+    'sweet-ache': { moon: 2, telescope: 1, library: 0 },
     'best-ahead': { sunrise: 2, confetti: 1 },
     doorbell: { confetti: 2, sunrise: 1 },
     'every-name': { library: 2, moon: 1 },
-    'same-person': { telescope: 2 },
+    'same-person': { telescope: 2, library: 0 },
   }),
   choice('emotion', 'harsh-review', {
-    rebuttal: { flint: 2, volcano: 1 },
+    rebuttal: { flint: 2, volcano: 1, library: 0 },
     research: { library: 2 },
-    ripple: { lake: 2, library: 1, seashell: 0 },
+    ripple: { lake: 2, seashell: 0, library: 0 },
     erupt: { volcano: 2, flint: 1, seashell: 0 },
     'bad-day': { seashell: 2, lake: 1 },
   }),
   choice('emotion', 'waiting-for-news', {
-    celebrating: { sunrise: 2, confetti: 1 },
-    'funny-voices': { confetti: 2, ivy: 1 },
-    'hand-held': { ivy: 2 },
+    celebrating: { sunrise: 2, confetti: 1, ivy: 0 },
+    'funny-voices': { confetti: 2, ivy: 0 },
+    'hand-held': { ivy: 2, clock: 0 },
     routine: { clock: 2, lake: 1 },
-    nap: { lake: 2, sunrise: 1, clock: 1 },
+    nap: { lake: 2, sunrise: 1, clock: 0 },
   }),
   scale('emotion', 'sad-together', { seashell: 1, moon: 1, sunrise: -1, lake: -1 }),
   choice('emotion', 'tense-dinner', {
     'felt-it': { seashell: 2 },
     spoon: { confetti: 2, lake: 1 },
-    'clear-air': { volcano: 2, flint: 1, seashell: 1 },
-    'pass-salt': { lake: 2, confetti: 1 },
+    'clear-air': { volcano: 2, flint: 1, seashell: 1, confetti: 0 },
+    'pass-salt': { lake: 2, confetti: 0 },
     'blunt-question': { flint: 2, volcano: 1 },
   }),
   choice('emotion', 'platform-goodbye', {
@@ -125,11 +125,11 @@ export const emotionQuestions = [
     laughing: { confetti: 2 },
   }),
   choice('emotion', 'saying-sorry', {
-    'their-dish': { hearth: 2 },
+    'their-dish': { hearth: 2, confetti: 0 },
     'never-again': { lighthouse: 2 },
-    'sock-puppet': { confetti: 2, volcano: 1 },
-    'hear-them': { seashell: 2, lighthouse: 1, hearth: 1 },
-    outpouring: { volcano: 2, seashell: 1, confetti: 1 },
+    'sock-puppet': { confetti: 2, volcano: 0 },
+    'hear-them': { seashell: 2, lighthouse: 1, hearth: 1, volcano: 0 },
+    outpouring: { volcano: 2, seashell: 1, confetti: 0 },
   }),
   choice('emotion', 'come-to-you', {
     calm: { lake: 2, seashell: 1 },
@@ -156,8 +156,8 @@ export const emotionQuestions = [
   choice('emotion', 'baby-news', {
     scream: { volcano: 2, bridge: 1 },
     'really-feel': { seashell: 2, ivy: 1, moon: 1 },
-    'we-were-kids': { moon: 2, seashell: 1 },
-    shower: { bridge: 2, volcano: 1 },
+    'we-were-kids': { moon: 2, seashell: 1, volcano: 0 },
+    shower: { bridge: 2, volcano: 0 },
     'every-step': { ivy: 2 },
   }),
 ];
