@@ -18,6 +18,7 @@ export const MOVES_PER_DAY = 48;
 export const PHOTO_MAX_BYTES = 10 * 1024 * 1024;
 export const PHOTO_MAX_PIXELS = 120_000_000;
 export const PHOTO_LONG_EDGE = 1600;
+export const UPLOADS_PER_DAY = 300;
 /** The long edges at which a photo can be fetched, by adding `&size=` to its URL. */
 export const PHOTO_SIZES = [200, 800, PHOTO_LONG_EDGE];
 

@@ -54,3 +54,8 @@ export const patternProfile = z.object({
 
 /** The reply to an answer, with all that the next screen needs. */
 export const savedAnswer = z.object({ answer, profile: patternProfile, next: z.array(question) });
+
+export const answerList = z.object({ items: z.array(answer) });
+
+/** An answer that its owner shows to connections. */
+export const sharedAnswer = answer.pick({ optionId: true, scale: true }).extend({ question });

@@ -1,4 +1,5 @@
 import { PATTERNS } from '#core/patterns.js';
+import { scoreAnswers } from './scoring.js';
 
 /*
  * A profile as stored in a member's row, a byte an entry:
@@ -16,3 +17,9 @@ export const unpackProfile = ({ packedProfile, answerCount }) => ({
   codes: packedProfile.subarray(CODES_AT),
   answerCount,
 });
+
+/** The columns of a member's row that follow from their answers. */
+export function storedProfileOf(bank, codes) {
+  const profile = scoreAnswers(bank, codes);
+  return { packedProfile: packProfile(profile), answerCount: profile.answerCount };
+}

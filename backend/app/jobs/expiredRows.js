@@ -1,0 +1,17 @@
+import { DAY, HOUR } from '#core/time.js';
+import { deleteRowsBefore } from '../models/expiry.js';
+import { SESSION_LIFETIME } from '../services/sessions.js';
+
+const KEPT_FOR = [
+  ['signInCodes', 'createdAt', HOUR],
+  ['sessions', 'renewedAt', SESSION_LIFETIME],
+  ['limitedActions', 'createdAt', DAY],
+  ['replies', 'createdAt', 30 * DAY],
+  ['changes', 'createdAt', DAY],
+];
+
+export default async function deleteExpiredRows({ db, now }) {
+  for (const [table, column, lifetime] of KEPT_FOR) {
+    await deleteRowsBefore(db, table, column, now - lifetime);
+  }
+}

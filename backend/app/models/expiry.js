@@ -1,0 +1,2 @@
+export const deleteRowsBefore = (db, table, column, time) =>
+  db.deleteFrom(table).where(column, '<', time).execute();

@@ -1,0 +1,36 @@
+import { UPLOADS_PER_DAY } from '#core/limits.js';
+import { badInput } from '../../errors.js';
+import { insertMedia, ownsAllMedia, setMediaUses } from '../../models/media.js';
+import { writePhoto } from '../../models/photoFiles.js';
+import { newId } from '../../secrets.js';
+import { spendDailyAllowance } from '../dailyLimit.js';
+import { convertPhoto } from './convert.js';
+import { photoUrl } from './links.js';
+
+/** Converts an upload and writes its files, which is too slow for a transaction. Returns the key. */
+export async function storePhoto({ config }, bytes) {
+  const key = newId();
+  await writePhoto(config.photoDir, key, await convertPhoto(bytes));
+  return key;
+}
+
+export async function recordPhoto(ctx, key) {
+  if (!ctx.config.authStandIn) {
+    await spendDailyAllowance(ctx, {
+      kind: 'upload',
+      max: UPLOADS_PER_DAY,
+      code: 'tooManyUploads',
+      message: `You can upload ${UPLOADS_PER_DAY} photos a day.`,
+    });
+  }
+  await insertMedia(ctx.db, { key, ownerId: ctx.viewer.id, createdAt: ctx.now });
+  return { key, url: photoUrl(ctx, key) };
+}
+
+/** Shows the viewer's own uploads in a place, to whoever may see that place. */
+export async function attachPhotos({ db, viewer }, place, keys) {
+  if (!(await ownsAllMedia(db, viewer.id, keys))) {
+    throw badInput('unknownPhoto', 'A photo is not one of your uploads. Add it again.');
+  }
+  await setMediaUses(db, place, keys);
+}

@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import { Option } from 'commander';
+import { readConfig } from './app/config.js';
+import { SetupError } from './app/errors.js';
+import { openParts } from './app/openParts.js';
+import { contextOf } from './app/services/context.js';
+
+export const localOption = () =>
+  new Option('--local', 'use the data of "local" instead of "serve"');
+
+/** Runs a command's `work` on an existing database, also beside a running server. */
+export async function withContext({ local }, work) {
+  const config = readConfig(process.env, { local });
+  if (!config.databaseUrl && !existsSync(config.sqliteFile)) {
+    throw new SetupError(
+      `There is no database in ${config.dataDir}. Set DATA_DIR or DATABASE_URL as for the server, or add --local.`,
+    );
+  }
+  const parts = await openParts(config);
+  try {
+    return await work(contextOf(parts));
+  } finally {
+    await parts.close();
+  }
+}
