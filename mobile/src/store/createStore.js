@@ -45,6 +45,8 @@ export function createStore() {
       })
         .prepend(createReactions(services))
         .concat(amendments, api.middleware),
+    // By default a reply is shown a frame later than it could be.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
     devTools: __DEV__,
   });
   services.reachability = createReachability(services.store);
