@@ -12,6 +12,7 @@ export const question = z.object({
   id,
   area: z.enum(AREAS),
   type: z.enum(['choice', 'scale']),
+  active: z.boolean(),
   textKey: z.string(),
   options: z.array(z.object({ id, textKey: z.string() })),
 });

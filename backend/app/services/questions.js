@@ -12,10 +12,11 @@ export function activeQuestion(ctx, id) {
   return question;
 }
 
-export const presentQuestion = ({ id, area, type, options }) => ({
+export const presentQuestion = ({ id, area, type, active, options }) => ({
   id,
   area,
   type,
+  active,
   textKey: `questions:${id}.prompt`,
   options: (type === 'scale' ? [] : options).map((option) => ({
     id: option.id,
