@@ -1,0 +1,6 @@
+import { useQuestionnaireUpkeep } from '../../store/answers.js';
+
+export function QuestionnaireUpkeep() {
+  useQuestionnaireUpkeep();
+  return null;
+}
