@@ -4,7 +4,9 @@
  */
 export function upcomingQuestions({ catalogue, next, answers, skippedIds }) {
   const open = new Map(
-    [...next, ...catalogue].filter(({ id }) => !answers[id]).map((each) => [each.id, each]),
+    [...next, ...catalogue]
+      .filter(({ id, active }) => active && !answers[id])
+      .map((each) => [each.id, each]),
   );
   for (const id of skippedIds) {
     const question = open.get(id);
