@@ -32,6 +32,15 @@ const isTiedAt100 = ({ profile }) => profile.scores[profile.ranking[1]] === 100;
 const isRecognised = ({ traits, profile }) =>
   traits.filter((trait) => trait > traits[profile.ranking[0]]).length < HIDDEN_TOP;
 
+/** Every pattern as `{ patternId, share }` of the formed `profiles` that it leads, largest first. */
+export function archetypeSharesOf(profiles) {
+  if (profiles.length === 0) return [];
+  return PATTERN_IDS.map((patternId, pattern) => ({
+    patternId,
+    share: meanOf(profiles, ({ ranking }) => ranking[0] === pattern),
+  })).sort((a, b) => b.share - a.share);
+}
+
 function simulateCrowd(bank, { seeds, members, answerCount, adaptive }) {
   const simulate = adaptive ? simulateAdaptiveMember : simulateMember;
   return seeds.flatMap((seed) => {
@@ -66,10 +75,7 @@ export function bankQuality(bank, options) {
       ),
     ),
     tiedAt100: meanOf(crowd, isTiedAt100),
-    archetypeShares: PATTERN_IDS.map((patternId, pattern) => ({
-      patternId,
-      share: meanOf(crowd, ({ profile }) => profile.ranking[0] === pattern),
-    })).sort((a, b) => b.share - a.share),
+    archetypeShares: archetypeSharesOf(crowd.map(({ profile }) => profile)),
     inHiddenTopFive: meanOf(crowd, isRecognised),
     strangerPercentiles: percentilesOf(strangerScores),
     twinBeatsStranger: meanOf(
