@@ -55,6 +55,17 @@ export function pageConnections(db, viewerId, now, { state, direction, cursor })
   return readPage(query, { cursor, by: ['connections.createdAt', 'connections.id'] });
 }
 
+export async function countIncomingRequests(db, viewerId) {
+  const { count } = await db
+    .selectFrom('connections')
+    .innerJoin('users', 'users.id', 'requesterId')
+    .select(db.fn.countAll().as('count'))
+    .where((eb) => eb.and({ addresseeId: viewerId, state: 'pending' }))
+    .where(visibleTo(viewerId, 'users'))
+    .executeTakeFirst();
+  return count;
+}
+
 export const insertConnection = (db, connection) =>
   db.insertInto('connections').values(connection).execute();
 

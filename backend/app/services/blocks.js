@@ -3,6 +3,7 @@ import { deleteBlock, insertBlock, pageBlocks } from '../models/blocks.js';
 import { findUser } from '../models/users.js';
 import { announcePair, disconnect } from './connections.js';
 import { hiddenMember } from './members.js';
+import { clearNotificationsBetween } from './notifications.js';
 import { lockPair } from './visibility/members.js';
 
 /** Works on hidden members too: someone who blocked first, or is suspended, may come back. */
@@ -14,6 +15,7 @@ export async function block(ctx, userId) {
   if (!user?.onboarded || user.status === 'deleted') throw notFound();
   await insertBlock(db, { blockerId: viewer.id, blockedId: userId, createdAt: now });
   await disconnect(ctx, userId);
+  await clearNotificationsBetween(ctx, userId);
 }
 
 export async function unblock(ctx, userId) {

@@ -15,6 +15,7 @@ import { newId } from '../secrets.js';
 import { spendDailyAllowance } from './dailyLimit.js';
 import { pushLive } from './live.js';
 import { loadMembers } from './members.js';
+import { notify, withdrawNotification } from './notifications.js';
 import { lockPair, visibleUser } from './visibility/members.js';
 
 const isMine = ({ viewer }, connection) => connection.requesterId === viewer.id;
@@ -36,6 +37,13 @@ export function announcePair(ctx, otherId, { silently = false } = {}) {
   if (!silently) pushLive(ctx, [otherId], 'connection:changed', { userId: ctx.viewer.id });
 }
 
+const newsOfRequest = ({ id, requesterId, addresseeId }) => ({
+  userId: addresseeId,
+  kind: 'connectionRequest',
+  actorId: requesterId,
+  target: { type: 'connection', id },
+});
+
 function checkNotHeld({ viewer }) {
   if (viewer.held)
     throw notAllowed('underReview', 'New connections are paused while we review a report.');
@@ -45,8 +53,15 @@ async function connect(ctx, request) {
   const pair = [request.requesterId, request.addresseeId];
   await updateConnectionsBetween(ctx.db, pair, { state: 'removed', declinedAt: null });
   await updateConnection(ctx.db, request.id, { state: 'accepted' });
-  await openConversation(ctx.db, pair, ctx.now);
+  const conversationId = await openConversation(ctx.db, pair, ctx.now);
   announcePair(ctx, request.requesterId);
+  await withdrawNotification(ctx, newsOfRequest(request));
+  await notify(ctx, {
+    userId: request.requesterId,
+    kind: 'connectionAccepted',
+    actorId: request.addresseeId,
+    target: { type: 'conversation', id: conversationId },
+  });
   return { id: request.id, state: 'accepted' };
 }
 
@@ -76,6 +91,7 @@ export async function requestConnection(ctx, userId) {
     ...(silently ? { state: 'declined', declinedAt } : { state: 'pending' }),
   });
   announcePair(ctx, userId, { silently });
+  if (!silently) await notify(ctx, newsOfRequest(request));
   return { id: request.id, state: 'pending' };
 }
 
@@ -111,6 +127,7 @@ export async function declineRequest(ctx, id) {
   if (request) {
     await updateConnection(ctx.db, id, { state: 'declined', declinedAt: ctx.now });
     announcePair(ctx, request.requesterId, { silently: true });
+    await withdrawNotification(ctx, newsOfRequest(request));
   }
   return { id, state: 'declined' };
 }
@@ -129,6 +146,7 @@ export async function removeConnection(ctx, id) {
   else if (isMine(ctx, connection)) {
     await updateConnection(ctx.db, id, { state: 'removed' });
     announcePair(ctx, otherId, { silently: connection.state !== 'pending' });
+    if (connection.state === 'pending') await withdrawNotification(ctx, newsOfRequest(connection));
   } else if (connection.state === 'pending') await declineRequest(ctx, id);
 }
 

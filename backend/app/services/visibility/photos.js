@@ -1,9 +1,11 @@
 import { findMedia, findMediaUses } from '../../models/media.js';
+import { canSeeMessagePhoto } from './conversations.js';
 import { findVisibleUser } from './members.js';
 
 /** For each kind of place where a photo can be used, whether the viewer may see that place. */
 const CAN_SEE_USE = {
   profile: findVisibleUser,
+  message: canSeeMessagePhoto,
 };
 
 export async function canSeePhoto(ctx, key) {

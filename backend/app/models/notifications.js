@@ -1,0 +1,125 @@
+import { readPage } from './paging.js';
+import { visibleTo } from './visibility/members.js';
+
+/** Stores a notification, or brings the one with its member, kind and target to the top. */
+export async function raiseNotification(db, notification) {
+  const { id } = await db
+    .insertInto('notifications')
+    .values({ ...notification, seen: 0 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'kind', 'targetId'])
+        .doUpdateSet({ seen: 0, createdAt: notification.createdAt }),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  return id;
+}
+
+export const saveAct = (db, act) =>
+  db
+    .insertInto('notificationActs')
+    .values({ ...act, withdrawn: 0 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['notificationId', 'actorId', 'detail'])
+        .doUpdateSet({ withdrawn: 0, createdAt: act.createdAt }),
+    )
+    .execute();
+
+const idsMatching = (db, match) =>
+  db
+    .selectFrom('notifications')
+    .select('id')
+    .where((eb) => eb.and(match));
+
+/** Withdraws an act or brings it back. Says whether there was one. */
+export async function setWithdrawn(db, { actorId, detail, ...match }, withdrawn) {
+  const { numUpdatedRows } = await db
+    .updateTable('notificationActs')
+    .set({ withdrawn: Number(withdrawn) })
+    .where('notificationId', 'in', idsMatching(db, match))
+    .where((eb) => eb.and({ actorId, detail }))
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+export const deleteActs = (db, userId, actorId) =>
+  db
+    .deleteFrom('notificationActs')
+    .where('actorId', '=', actorId)
+    .where('notificationId', 'in', idsMatching(db, { userId }))
+    .execute();
+
+const visibleActs = (db, viewerId) =>
+  db
+    .selectFrom('notificationActs as act')
+    .innerJoin('users as actor', 'actor.id', 'act.actorId')
+    .select(['act.notificationId', 'act.actorId', 'act.detail'])
+    .where('act.withdrawn', '=', 0)
+    .where(visibleTo(viewerId, 'actor'));
+
+/** The acts behind these notifications that the viewer may see, newest first. */
+export const findActs = async (db, viewerId, ids) =>
+  ids.length === 0
+    ? []
+    : visibleActs(db, viewerId)
+        .where('act.notificationId', 'in', ids)
+        .orderBy('act.createdAt', 'desc')
+        .execute();
+
+const shownTo = (db, viewerId) =>
+  db
+    .selectFrom('notifications')
+    .where('notifications.userId', '=', viewerId)
+    .where((eb) =>
+      eb.exists(visibleActs(db, viewerId).whereRef('act.notificationId', '=', 'notifications.id')),
+    );
+
+export const findNotification = (db, viewerId, id) =>
+  shownTo(db, viewerId).selectAll().where('notifications.id', '=', id).executeTakeFirst();
+
+export const pageNotifications = (db, viewerId, cursor) =>
+  readPage(shownTo(db, viewerId).selectAll(), {
+    cursor,
+    by: ['notifications.createdAt', 'notifications.id'],
+  });
+
+export async function countUnseen(db, viewerId) {
+  const { count } = await shownTo(db, viewerId)
+    .select(db.fn.countAll().as('count'))
+    .where('seen', '=', 0)
+    .executeTakeFirst();
+  return count;
+}
+
+const seeing = (db, userId) =>
+  db
+    .updateTable('notifications')
+    .set({ seen: 1 })
+    .where('userId', '=', userId)
+    .where('seen', '=', 0);
+
+export const markSeenUpTo = (db, userId, time) =>
+  seeing(db, userId).where('createdAt', '<=', time).execute();
+
+export const markTargetSeen = (db, userId, kind, targetId) =>
+  seeing(db, userId).where('kind', '=', kind).where('targetId', '=', targetId).execute();
+
+/** Deletes those from before `time`, and those whose actors were all blocked or purged. */
+export const deleteStaleNotifications = (db, time) =>
+  db
+    .deleteFrom('notifications')
+    .where(({ eb, or, not, exists, selectFrom }) =>
+      or([
+        eb('createdAt', '<', time),
+        not(
+          exists(
+            selectFrom('notificationActs')
+              .select('actorId')
+              .whereRef('notificationId', '=', 'notifications.id'),
+          ),
+        ),
+      ]),
+    )
+    .execute();
