@@ -10,20 +10,31 @@ const LNG = 2;
 const OPEN_TO = 3;
 const AGE_MIN = 4;
 const AGE_MAX = 5;
-export const FACTS_WIDTH = 6;
+const WIDTH = 6;
+export const FACTS_WIDTH = WIDTH;
 
 /** One year, between two day numbers. */
 const YEAR = 10000;
 const FULL_CIRCLE = 36000;
 /** The latitude of a member without a position: beyond the reach of any viewer who has one. */
 const NOWHERE = 10 * FULL_CIRCLE;
-const EVERYWHERE = { lat: 2 * NOWHERE, lng: FULL_CIRCLE };
+const EVERYWHERE = { south: -NOWHERE, north: NOWHERE, lng: 0, lngReach: FULL_CIRCLE };
 
 const INTENT_BITS = { relationship: 0b01, friendship: 0b10, both: 0b11 };
 
 const kindBits = (gender, intent) => INTENT_BITS[intent] << (2 * GENDERS.indexOf(gender));
 
-const hundredths = (degrees) => Math.round(degrees * 100);
+const hundredths = (degrees) => Math.round(degrees * 100) | 0;
+
+function boxAround(viewer) {
+  const reach = reachInDegrees(viewer, viewer.distanceKm);
+  return {
+    south: hundredths(viewer.lat - reach.lat),
+    north: hundredths(viewer.lat + reach.lat),
+    lng: hundredths(viewer.lng),
+    lngReach: hundredths(reach.lng),
+  };
+}
 
 export const birthYearOf = ({ birthDate }) => Math.floor(dayNumber(birthDate) / YEAR);
 
@@ -44,17 +55,12 @@ export function writeFacts(member, facts, at) {
 export class Fit {
   constructor(viewer, now) {
     const today = dayNumberAt(now);
-    const isPlaced = viewer.lat !== null;
-    const reach = isPlaced ? reachInDegrees(viewer, viewer.distanceKm) : null;
     this.viewer = viewer;
     this.kind = kindBits(viewer.gender, viewer.intent);
-    this.age = ageAt(viewer.birthDate, now) | 0;
-    this.bornFrom = (today - (viewer.ageMax + 1) * YEAR + 1) | 0;
-    this.bornUntil = (today - viewer.ageMin * YEAR) | 0;
-    this.lat = isPlaced ? hundredths(viewer.lat) | 0 : 0;
-    this.lng = isPlaced ? hundredths(viewer.lng) | 0 : 0;
-    this.latReach = isPlaced ? Math.ceil(reach.lat * 100) | 0 : EVERYWHERE.lat;
-    this.lngReach = isPlaced ? Math.ceil(reach.lng * 100) | 0 : EVERYWHERE.lng;
+    this.age = ageAt(viewer.birthDate, now);
+    this.bornFrom = today - (viewer.ageMax + 1) * YEAR + 1;
+    this.bornUntil = today - viewer.ageMin * YEAR;
+    this.box = viewer.lat === null ? EVERYWHERE : boxAround(viewer);
   }
 
   mayBeIn({ gender, birthYear }) {
@@ -65,22 +71,38 @@ export class Fit {
     );
   }
 
-  /** Exact, except that the circle around the viewer is taken as the box that holds it. */
-  mayBeAt(facts, at) {
-    const lngApart = Math.abs(facts[at + LNG] - this.lng);
-    return (
-      Math.abs(facts[at + LAT] - this.lat) <= this.latReach &&
-      (lngApart <= this.lngReach || FULL_CIRCLE - lngApart <= this.lngReach) &&
-      (facts[at + OPEN_TO] & this.kind) !== 0 &&
-      facts[at + AGE_MIN] <= this.age &&
-      facts[at + AGE_MAX] >= this.age &&
-      facts[at + BIRTH_DAY] >= this.bornFrom &&
-      facts[at + BIRTH_DAY] <= this.bornUntil
-    );
+  /**
+   * Lists in `rows` those that fit between `from` and `to`, taking the circle around the viewer as
+   * the box that holds it, and returns how many they are. Each test is a margin that turns negative
+   * when it fails, because a branch that goes either way at random costs more than all of them.
+   */
+  select(facts, from, to, rows) {
+    const { kind, age, bornFrom, bornUntil } = this;
+    const { south, north, lng, lngReach } = this.box;
+    let count = 0;
+    for (let row = from; row < to; row++) {
+      const at = Math.imul(row, WIDTH);
+      const born = facts[(at + BIRTH_DAY) | 0];
+      const lat = facts[(at + LAT) | 0];
+      const lngApart = Math.abs((facts[(at + LNG) | 0] - lng) | 0);
+      const margins =
+        (born - bornFrom) |
+        (bornUntil - born) |
+        (lat - south) |
+        (north - lat) |
+        ((lngReach - lngApart) & (lngReach + lngApart - FULL_CIRCLE)) |
+        (age - facts[(at + AGE_MIN) | 0]) |
+        (facts[(at + AGE_MAX) | 0] - age) |
+        ((facts[(at + OPEN_TO) | 0] & kind) - 1);
+      rows[count] = row;
+      count = (count + (~margins >>> 31)) | 0;
+    }
+    return count;
   }
 
-  isInRange(facts, at) {
+  isInRange(facts, row) {
     if (this.viewer.lat === null) return true;
+    const at = row * WIDTH;
     const position = { lat: facts[at + LAT] / 100, lng: facts[at + LNG] / 100 };
     return distanceKm(this.viewer, position) <= this.viewer.distanceKm;
   }

@@ -1,9 +1,10 @@
 import { unpackProfile } from '../packedProfile.js';
 import { isFormed } from '../scoring.js';
 import { Bucket } from './bucket.js';
-import { birthYearOf, FACTS_WIDTH, Fit } from './fit.js';
+import { birthYearOf, Fit } from './fit.js';
 import { MemberNumbers, NOBODY } from './memberNumbers.js';
-import { compatibilityAt, profileWidth, TOO_LOW, writeProfile } from './profileWords.js';
+import { profileWidth, writeProfile } from './profileWords.js';
+import { batch, BATCH_SIZE, scoreBatch } from './scoreBatch.js';
 import { NO_SCORE, Shortlist } from './shortlist.js';
 import { withRoom } from './withRoom.js';
 
@@ -68,11 +69,11 @@ export class RankingIndex {
     const buckets = this.#buckets.filter((bucket) => search.fit.mayBeIn(bucket));
     const hasScores = (bucket) => bucket.isScored && search.own !== null;
     for (const bucket of buckets) {
-      if (hasScores(bucket)) this.#scanScored(bucket, search);
+      if (hasScores(bucket)) this.#scan(bucket, search, true);
     }
     if (search.shortlist.leastScore === NO_SCORE) {
       for (const bucket of buckets) {
-        if (!hasScores(bucket)) this.#scanUnscored(bucket, search);
+        if (!hasScores(bucket)) this.#scan(bucket, search, false);
       }
     }
     return search.shortlist.members();
@@ -82,7 +83,10 @@ export class RankingIndex {
   compatibility(viewerId, memberId) {
     const own = this.#profileOf(viewerId);
     const other = this.#profileOf(memberId);
-    return own && other && compatibilityAt(own, other, 0, 0);
+    if (!own || !other) return null;
+    batch.rows[0] = 0;
+    scoreBatch(own, other, 1, 0);
+    return batch.scores[0];
   }
 
   /** The ids of all others who score at least `least` with the viewer, whether or not they fit. */
@@ -91,28 +95,25 @@ export class RankingIndex {
     if (!own) return [];
     const ids = [];
     for (const { isScored, size, profiles, numbers } of this.#buckets) {
-      for (let row = 0; isScored && row < size; row++) {
-        if (compatibilityAt(own, profiles, row * own.length, least) === TOO_LOW) continue;
-        ids.push(this.#numbers.idOf(numbers[row]));
+      for (let from = 0; isScored && from < size; from += BATCH_SIZE) {
+        const count = Math.min(BATCH_SIZE, size - from);
+        for (let i = 0; i < count; i++) batch.rows[i] = from + i;
+        const kept = scoreBatch(own, profiles, count, least);
+        for (let i = 0; i < kept; i++) ids.push(this.#numbers.idOf(numbers[batch.rows[i]]));
       }
     }
     return ids.filter((id) => id !== viewerId);
   }
 
-  #scanScored(bucket, search) {
+  #scan(bucket, search, hasScores) {
     const { size, facts, profiles } = bucket;
     const { fit, own, shortlist } = search;
-    for (let row = 0; row < size; row++) {
-      if (!fit.mayBeAt(facts, row * FACTS_WIDTH)) continue;
-      const score = compatibilityAt(own, profiles, row * own.length, shortlist.leastScore);
-      if (score !== TOO_LOW) this.#consider(bucket, row, score, search);
-    }
-  }
-
-  #scanUnscored(bucket, search) {
-    for (let row = 0; row < bucket.size; row++) {
-      if (!search.fit.mayBeAt(bucket.facts, row * FACTS_WIDTH)) continue;
-      this.#consider(bucket, row, NO_SCORE, search);
+    const { rows, scores } = batch;
+    for (let from = 0; from < size; from += BATCH_SIZE) {
+      let count = fit.select(facts, from, Math.min(from + BATCH_SIZE, size), rows);
+      if (hasScores) count = scoreBatch(own, profiles, count, shortlist.leastScore);
+      else scores.fill(NO_SCORE);
+      for (let i = 0; i < count; i++) this.#consider(bucket, rows[i], scores[i], search);
     }
   }
 
@@ -120,7 +121,7 @@ export class RankingIndex {
   #consider({ numbers, facts }, row, score, { fit, shortlist, isLeftOut }) {
     const number = numbers[row];
     const merit = shortlist.meritOf(score, this.#numbers.hashOf(number));
-    if (shortlist.mayTake(merit) && !isLeftOut(number) && fit.isInRange(facts, row * FACTS_WIDTH)) {
+    if (shortlist.mayTake(merit) && !isLeftOut(number) && fit.isInRange(facts, row)) {
       shortlist.offer(this.#numbers.idOf(number), score, merit);
     }
   }
