@@ -79,6 +79,6 @@ export const removeConnection = defineWrite('removeConnection', {
   refreshes: (payload) => [...refreshes(payload), 'sharedAnswers'],
 });
 
-onLiveEvent('connection:changed', (_data, { dispatch }) =>
-  dispatch(refresh('connections', 'profile')),
+onLiveEvent('connection:changed', ({ userId }, { dispatch }) =>
+  dispatch(refresh('connections', ['profile', userId])),
 );

@@ -6,10 +6,13 @@ import { failure } from './failure';
 import { useWrite } from './outbox/hooks';
 import { request } from './request';
 
+const MEGABYTE = 1024 * 1024;
+
 /** Uploads a photo from `pickPhotos`. Resolves with `{ key, url }`; rejects with a failure. */
 export const uploadPhoto = (photo) => async (dispatch) => {
   const file = photoFormPart(photo);
-  if (file.size > PHOTO_MAX_BYTES) throw failure(413, 'photoTooLarge');
+  if (file.size > PHOTO_MAX_BYTES)
+    throw failure(413, 'photoTooLarge', { max: PHOTO_MAX_BYTES / MEGABYTE });
   const data = new FormData();
   data.append('file', file);
   return dispatch(

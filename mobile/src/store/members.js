@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
-import * as z from 'zod';
-import { question, scaleValue } from '#core/schemas/answers.js';
-import { id } from '#core/schemas/common.js';
+import { sharedAnswer } from '#core/schemas/answers.js';
 import { memberProfile } from '#core/schemas/users.js';
 import { useAccount } from './account';
 import { definePagedList, defineQuery } from './api';
@@ -14,7 +12,7 @@ export const profileQuery = defineQuery('profile', {
 
 const sharedAnswersList = definePagedList('sharedAnswers', {
   url: (userId) => `/users/${userId}/answers`,
-  item: z.object({ question, optionId: id.nullable(), scale: scaleValue.nullable() }),
+  item: sharedAnswer,
 });
 
 export const useProfile = (userId, options) => useQuery(profileQuery, userId, options);

@@ -1,1 +1,3 @@
-export default {};
+import { ComparisonScreen } from './comparisonScreen.js';
+
+export default { screens: { Comparison: ComparisonScreen } };

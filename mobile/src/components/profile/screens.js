@@ -1,1 +1,3 @@
-export default {};
+import { ProfileScreen } from './profileScreen.js';
+
+export default { screens: { Profile: ProfileScreen } };

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { makeStyles, radius, space } from '../../context/theme.js';
+import { useWhy } from '../compatibility/hooks/useWhy.js';
+import { Score } from '../compatibility/score.js';
+import { EmblemBadge } from '../patterns/emblemBadge.js';
+import { useArchetypeColors } from '../profile/hooks/useArchetypeColors.js';
+import { Icon, Text } from '../ui/index.js';
+import { CardPicture } from './cardPicture.js';
+
+/** A member as Discover shows them. The score opens the comparison, and the rest their profile. */
+export function PersonCard({ card, isActive, isCompact }) {
+  const { t } = useTranslation('discover');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { strong, soft } = useArchetypeColors(card);
+  const why = useWhy(card.topPatternIds);
+  const { id: userId, displayName: name, archetypeId, bio } = card;
+  const tabIndex = isActive ? 0 : -1;
+
+  const openProfile = () => navigation.navigate('Profile', { userId });
+
+  // The outer Pressable only widens the target: a screen reader reads the parts, and finds the
+  // inner button and the score.
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={openProfile}
+      style={[styles.card, !isActive && styles.inert]}
+    >
+      <View style={styles.picture}>
+        <Pressable
+          role="button"
+          aria-label={t('openProfile', { name })}
+          tabIndex={tabIndex}
+          onPress={openProfile}
+          style={styles.opener}
+        />
+        <CardPicture card={card} />
+      </View>
+      <View style={[styles.panel, isCompact && styles.compact]}>
+        <View style={styles.pattern}>
+          {archetypeId && <EmblemBadge patternId={archetypeId} size={isCompact ? 44 : 60} />}
+          <View style={styles.words}>
+            <Text
+              variant="heading"
+              aria-level={3}
+              color={strong}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {t(archetypeId ? `patterns:${archetypeId}.name` : 'profile:forming')}
+            </Text>
+            {archetypeId && !isCompact && (
+              <Text variant="secondary" numberOfLines={3}>
+                {t(`patterns:${archetypeId}.essence`)}
+              </Text>
+            )}
+          </View>
+          <Score member={card} ring={isCompact ? 44 : 64} tabIndex={tabIndex} />
+        </View>
+        {why && (
+          <View style={[styles.why, { backgroundColor: soft }]}>
+            <Icon name="sparkles" size={16} color={strong} />
+            <Text
+              variant={isCompact ? 'caption' : 'label'}
+              weight="semibold"
+              color={strong}
+              numberOfLines={2}
+              style={styles.words}
+            >
+              {why}
+            </Text>
+          </View>
+        )}
+        {Boolean(bio) && !isCompact && (
+          <Text variant="secondary" tone="text" numberOfLines={2}>
+            {bio}
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { flex: 1, overflow: 'hidden', borderRadius: radius.large },
+  inert: { pointerEvents: 'none' },
+  picture: { flex: 1 },
+  opener: { position: 'absolute', zIndex: 1, width: '100%', height: '50%' },
+  panel: { gap: space.md, padding: space.lg, backgroundColor: colors.card },
+  compact: { gap: space.sm, padding: space.md },
+  pattern: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  why: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+  },
+}));
