@@ -90,4 +90,10 @@ export async function lock(db, name) {
 /** Holds the rows that a query selects until the transaction ends. */
 export const lockingRows = (db, query) => (isPostgres(db) ? query.forNoKeyUpdate() : query);
 
+/** A list of ids of any length, as a subquery with the one column `value`. */
+export const idList = (db, ids) =>
+  isPostgres(db)
+    ? sql`(select unnest(${ids}::text[]) as value)`
+    : sql`(select value from json_each(${JSON.stringify(ids)}))`;
+
 export const isDeadlock = (error) => error.code === '40P01';

@@ -1,6 +1,7 @@
 import { DEFAULT_PREFERENCES } from '#core/schemas/preferences.js';
 import { storedProfileOf } from '../matching/packedProfile.js';
 import { lock } from '../models/dialect.js';
+import { keepingTotals } from '../models/postTotals.js';
 import { findUserByEmail, insertUser, updateUser } from '../models/users.js';
 import { newId } from '../secrets.js';
 
@@ -31,9 +32,11 @@ export async function accountForEmail(ctx, email) {
   return (await findUserByEmail(ctx.db, email)) ?? createAccount(ctx, { email });
 }
 
-/** The one way to change a user's row, so that the ranking index hears of every change. */
+/** The one way to change a user's row, so that the ranking index and the posts' totals follow. */
 export async function changeUser(ctx, user, change) {
-  await updateUser(ctx.db, user.id, change);
+  const update = () => updateUser(ctx.db, user.id, change);
+  const changesStanding = 'status' in change || 'held' in change;
+  await (changesStanding ? keepingTotals(ctx.db, { memberId: user.id }, update) : update());
   ctx.emit('member:changed', { id: user.id });
   return { ...user, ...change };
 }

@@ -1,11 +1,13 @@
 import { findMedia, findMediaUses } from '../../models/media.js';
 import { canSeeMessagePhoto } from './conversations.js';
 import { findVisibleUser } from './members.js';
+import { findVisiblePost } from './posts.js';
 
 /** For each kind of place where a photo can be used, whether the viewer may see that place. */
 const CAN_SEE_USE = {
   profile: findVisibleUser,
   message: canSeeMessagePhoto,
+  post: findVisiblePost,
 };
 
 export async function canSeePhoto(ctx, key) {

@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { idList } from './dialect.js';
+import { readPage } from './paging.js';
+import { keepingTotals } from './postTotals.js';
+import { visibleTo } from './visibility/members.js';
+import { isShown } from './visibility/posts.js';
+
+const reactions = (db) =>
+  db.selectFrom('reactions').select(['postId', 'userId', 'kind', 'reactions.createdAt']);
+
+const fromVisibleMember = (viewerId) =>
+  sql`exists (select 1 from users where users.id = reactions."userId" and ${visibleTo(viewerId, 'users')})`;
+
+async function insertOnce(db, table, row) {
+  const query = db.insertInto(table).values(row);
+  const result = await query.onConflict((conflict) => conflict.doNothing()).executeTakeFirst();
+  return result.numInsertedOrUpdatedRows > 0;
+}
+
+const scopeOf = ({ userId, postId }) => ({ memberId: userId, postId });
+
+/** Whether the reaction is new. */
+export const insertReaction = (db, reaction) =>
+  keepingTotals(db, scopeOf(reaction), () => insertOnce(db, 'reactions', reaction));
+
+/** Whether there was such a reaction. */
+export const deleteReaction = (db, reaction) =>
+  keepingTotals(db, scopeOf(reaction), async () => {
+    const query = db.deleteFrom('reactions').where((eb) => eb.and(reaction));
+    return (await query.executeTakeFirst()).numDeletedRows > 0;
+  });
+
+/** Whether this is the first time for that member and post. */
+export const markAnnounced = (db, { userId, postId }) =>
+  insertOnce(db, 'announcedReactors', { userId, postId });
+
+/** What these members sent to these posts, newest first. */
+export const findReactions = (db, userIds, postIds) =>
+  reactions(db)
+    .where('userId', 'in', idList(db, userIds))
+    .where('postId', 'in', idList(db, postIds))
+    .orderBy('createdAt', 'desc')
+    .orderBy('userId')
+    .execute();
+
+const sentByOthers = (db, viewerId) =>
+  reactions(db).where('userId', '!=', viewerId).where(fromVisibleMember(viewerId));
+
+/** The others who sent one kind to a post, newest first; with `amongIds`, only those members. */
+export const pageReactors = (db, viewerId, { postId, kind, amongIds, cursor }) =>
+  readPage(
+    sentByOthers(db, viewerId)
+      .where((eb) => eb.and({ postId, kind }))
+      .$if(Boolean(amongIds), (query) => query.where('userId', 'in', idList(db, amongIds))),
+    { cursor, by: ['createdAt', 'userId'] },
+  );
+
+export const findLatestReaction = (db, viewerId, { postId, kind }) =>
+  sentByOthers(db, viewerId)
+    .where((eb) => eb.and({ postId, kind }))
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+/** The latest reactions of others to the viewer's posts. */
+export const findReceivedReactions = (db, viewerId, limit) =>
+  sentByOthers(db, viewerId)
+    .where('receiverId', '=', viewerId)
+    .where(sql`exists (select 1 from posts where posts.id = "postId" and ${isShown('posts')})`)
+    .orderBy('createdAt', 'desc')
+    .limit(limit)
+    .execute();
+
+export const allReactionsBy = (db, userId) =>
+  reactions(db).where('userId', '=', userId).orderBy('createdAt').execute();
