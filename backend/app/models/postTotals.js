@@ -8,7 +8,7 @@ import { isShown } from './visibility/posts.js';
  * whom they still see. So reading costs the same however popular the post is.
  */
 
-const TOTALS = ['flower', 'heart', 'reactors', 'comments'];
+const TOTALS = ['flower', 'heart', 'comments'];
 
 export const inGoodStanding = sql`(users.status = 'active' and users.held = 0)`;
 
@@ -19,11 +19,10 @@ function sharesOf(memberIds, postIds) {
     select "postId",
       count(*) filter (where kind = 'flower') as flower,
       count(*) filter (where kind = 'heart') as heart,
-      count(distinct "userId") as reactors,
       0 as comments
     from reactions where "userId" in ${memberIds} ${onPosts} group by "postId"
     union all
-    select "postId", 0, 0, 0, count(*)
+    select "postId", 0, 0, count(*)
     from comments where "authorId" in ${memberIds} ${onPosts} and ${isShown('comments')}
     group by "postId"`;
 }

@@ -57,7 +57,7 @@ export const updatePost = (db, id, change) =>
 /** Leaves only the empty row that says the post was deleted. */
 export async function erasePost(db, id) {
   await updatePost(db, id, { deleted: 1, text: '', mediaKeys: [] });
-  for (const table of ['postTotals', 'reactions', 'announcedReactors', 'comments', 'mutedPosts']) {
+  for (const table of ['postTotals', 'reactions', 'comments', 'mutedPosts']) {
     await db.deleteFrom(table).where('postId', '=', id).execute();
   }
 }

@@ -11,17 +11,17 @@ const reactions = (db) =>
 const fromVisibleMember = (viewerId) =>
   sql`exists (select 1 from users where users.id = reactions."userId" and ${visibleTo(viewerId, 'users')})`;
 
-async function insertOnce(db, table, row) {
-  const query = db.insertInto(table).values(row);
-  const result = await query.onConflict((conflict) => conflict.doNothing()).executeTakeFirst();
-  return result.numInsertedOrUpdatedRows > 0;
-}
-
 const scopeOf = ({ userId, postId }) => ({ memberId: userId, postId });
 
 /** Whether the reaction is new. */
 export const insertReaction = (db, reaction) =>
-  keepingTotals(db, scopeOf(reaction), () => insertOnce(db, 'reactions', reaction));
+  keepingTotals(db, scopeOf(reaction), async () => {
+    const query = db
+      .insertInto('reactions')
+      .values(reaction)
+      .onConflict((conflict) => conflict.doNothing());
+    return (await query.executeTakeFirst()).numInsertedOrUpdatedRows > 0;
+  });
 
 /** Whether there was such a reaction. */
 export const deleteReaction = (db, reaction) =>
@@ -29,10 +29,6 @@ export const deleteReaction = (db, reaction) =>
     const query = db.deleteFrom('reactions').where((eb) => eb.and(reaction));
     return (await query.executeTakeFirst()).numDeletedRows > 0;
   });
-
-/** Whether this is the first time for that member and post. */
-export const markAnnounced = (db, { userId, postId }) =>
-  insertOnce(db, 'announcedReactors', { userId, postId });
 
 /** What these members sent to these posts, newest first. */
 export const findReactions = (db, userIds, postIds) =>
@@ -54,13 +50,6 @@ export const pageReactors = (db, viewerId, { postId, kind, amongIds, cursor }) =
       .$if(Boolean(amongIds), (query) => query.where('userId', 'in', idList(db, amongIds))),
     { cursor, by: ['createdAt', 'userId'] },
   );
-
-export const findLatestReaction = (db, viewerId, { postId, kind }) =>
-  sentByOthers(db, viewerId)
-    .where((eb) => eb.and({ postId, kind }))
-    .orderBy('createdAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
 
 /** The latest reactions of others to the viewer's posts. */
 export const findReceivedReactions = (db, viewerId, limit) =>

@@ -2,7 +2,7 @@ import { idParams, pageOf } from '#core/schemas/common.js';
 import { garden, reactionParams, reactor, reactorsQuery } from '#core/schemas/posts.js';
 import { route } from '../http/route.js';
 import { addReaction, listReactors, removeReaction } from '../services/reactions.js';
-import { readGarden } from '../services/receivedReactions.js';
+import { readGarden } from '../services/garden.js';
 
 export default async function reactionRoutes(app) {
   route(

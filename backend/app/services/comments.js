@@ -1,5 +1,5 @@
 import { toIso } from '#core/time.js';
-import { notAllowed, notFound } from '../errors.js';
+import { notFound } from '../errors.js';
 import {
   cursorBefore,
   findComment,
@@ -12,7 +12,7 @@ import { newId } from '../secrets.js';
 import { pushToWatchers } from './live.js';
 import { loadMembers, presentMember } from './members.js';
 import { notify } from './notifications.js';
-import { lockVisiblePost, visibleComment, visiblePost } from './visibility/posts.js';
+import { lockVisiblePost, notYours, visibleComment, visiblePost } from './visibility/posts.js';
 
 /** How many earlier comments give context to the one that a list is opened at. */
 const LEAD_IN = 3;
@@ -49,14 +49,12 @@ export async function addComment(ctx, postId, text) {
   const comment = { id: newId(), postId, authorId: viewer.id, text, createdAt: now };
   await insertComment(db, comment);
   pushToWatchers(ctx, postId);
-  if (post.authorId !== viewer.id) {
-    await notify(ctx, {
-      userId: post.authorId,
-      kind: 'comment',
-      actorId: viewer.id,
-      target: { type: 'comment', id: comment.id, postId },
-    });
-  }
+  await notify(ctx, {
+    userId: post.authorId,
+    kind: 'comment',
+    actorId: viewer.id,
+    target: { type: 'comment', id: comment.id, postId },
+  });
   return present(comment, presentMember(ctx, viewer));
 }
 
@@ -66,7 +64,7 @@ export async function deleteComment(ctx, id) {
   const post = comment && (await findPost(ctx.db, comment.postId));
   if (![comment?.authorId, post?.authorId].includes(ctx.viewer.id)) {
     await visibleComment(ctx, id);
-    throw notAllowed('notYours', 'Only its author can change this.');
+    throw notYours();
   }
   await updateComment(ctx.db, comment, { deleted: 1, text: '' });
   pushToWatchers(ctx, post.id);

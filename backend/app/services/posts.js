@@ -17,11 +17,9 @@ import { pushToWatchers } from './live.js';
 import { attachPhotos } from './photos/uploads.js';
 import { presentPosts } from './presentPosts.js';
 import { visibleUser } from './visibility/members.js';
-import { visiblePost } from './visibility/posts.js';
+import { notYours, visiblePost } from './visibility/posts.js';
 
 const placeOf = (id) => ({ kind: 'post', targetId: id });
-
-const notYours = () => notAllowed('notYours', 'Only its author can change this.');
 
 export async function readPost(ctx, id) {
   const post = await visiblePost(ctx, id);

@@ -1,38 +1,34 @@
 import { toIso } from '#core/time.js';
-import {
-  deleteReaction,
-  insertReaction,
-  markAnnounced,
-  pageReactors,
-} from '../models/reactions.js';
+import { deleteReaction, insertReaction, pageReactors } from '../models/reactions.js';
 import { readCircle } from '../models/visibility/circle.js';
 import { relationTo } from './connections.js';
 import { pushToWatchers } from './live.js';
 import { loadMembers } from './members.js';
-import { notify } from './notifications.js';
+import { notify, withdrawNotification } from './notifications.js';
 import { lockVisiblePost, visiblePost } from './visibility/posts.js';
+
+const newsOf = ({ viewer }, post, kind) => ({
+  userId: post.authorId,
+  kind: 'reaction',
+  actorId: viewer.id,
+  target: { type: 'post', id: post.id },
+  detail: kind,
+});
 
 export async function addReaction(ctx, postId, kind) {
   const { db, viewer, now } = ctx;
-  const { authorId } = await lockVisiblePost(ctx, postId);
-  const reaction = { postId, userId: viewer.id, kind, receiverId: authorId, createdAt: now };
+  const post = await lockVisiblePost(ctx, postId);
+  const reaction = { postId, userId: viewer.id, kind, receiverId: post.authorId, createdAt: now };
   if (!(await insertReaction(db, reaction))) return;
   pushToWatchers(ctx, postId);
-  if (authorId !== viewer.id && (await markAnnounced(db, reaction))) {
-    await notify(ctx, {
-      userId: authorId,
-      kind: 'reaction',
-      actorId: viewer.id,
-      target: { type: 'post', id: postId },
-    });
-  }
+  await notify(ctx, newsOf(ctx, post, kind));
 }
 
 export async function removeReaction(ctx, postId, kind) {
-  await lockVisiblePost(ctx, postId);
-  if (await deleteReaction(ctx.db, { postId, userId: ctx.viewer.id, kind })) {
-    pushToWatchers(ctx, postId);
-  }
+  const post = await lockVisiblePost(ctx, postId);
+  if (!(await deleteReaction(ctx.db, { postId, userId: ctx.viewer.id, kind }))) return;
+  pushToWatchers(ctx, postId);
+  await withdrawNotification(ctx, newsOf(ctx, post, kind));
 }
 
 /** The author sees everyone who reacted. Others see only their own connections. */

@@ -30,7 +30,6 @@ export async function up(db) {
       .addColumn('postId', id, (column) => postKey(column).primaryKey())
       .addColumn('flower', 'integer', counter)
       .addColumn('heart', 'integer', counter)
-      .addColumn('reactors', 'integer', counter)
       .addColumn('comments', 'integer', counter),
 
     table('reactions')
@@ -42,13 +41,6 @@ export async function up(db) {
       .addPrimaryKeyConstraint('reactionsKey', ['userId', 'postId', 'kind']),
     index('reactionsByPost', 'reactions', ['postId', 'kind', 'createdAt', 'userId']),
     index('reactionsByReceiver', 'reactions', ['receiverId', 'createdAt']),
-
-    // Outlasts the reaction, so that taking one back and sending it again notifies nobody.
-    table('announcedReactors')
-      .addColumn('userId', id, memberKey)
-      .addColumn('postId', id, postKey)
-      .addPrimaryKeyConstraint('announcedReactorsKey', ['userId', 'postId']),
-    index('announcedReactorsByPost', 'announcedReactors', ['postId']),
 
     table('comments')
       .addColumn('position', ...serialKey)

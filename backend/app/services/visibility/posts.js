@@ -1,6 +1,8 @@
-import { orNotFound } from '../../errors.js';
+import { notAllowed, orNotFound } from '../../errors.js';
 import { findCommentFor } from '../../models/comments.js';
 import { findPostFor, lockPost } from '../../models/posts.js';
+
+export const notYours = () => notAllowed('notYours', 'Only its author can change this.');
 
 export const findVisiblePost = ({ db, viewer }, id) => findPostFor(db, viewer.id, id);
 

@@ -1,7 +1,6 @@
-import { REACTION_KINDS } from '#core/schemas/posts.js';
 import { shownPostIdsBy } from '../models/posts.js';
 import { readTotals } from '../models/postTotals.js';
-import { findLatestReaction, findReceivedReactions } from '../models/reactions.js';
+import { findReceivedReactions } from '../models/reactions.js';
 import { readCircle } from '../models/visibility/circle.js';
 import { loadMembers } from './members.js';
 
@@ -11,31 +10,10 @@ const GARDEN_PATTERNS = 5;
 const PATTERN_SAMPLE = 500;
 
 /** The totals of the viewer's posts, without what the viewer sent to them. */
-async function totalsFromOthers({ db, viewer }, postIds) {
+async function totalsFromOthers({ db, viewer }) {
+  const postIds = await shownPostIdsBy(db, viewer.id);
   const { less, plus } = await readCircle(db, viewer.id);
   return readTotals(db, postIds, { less: [...less, viewer.id], plus });
-}
-
-/**
- * For the grouped notification of each of the viewer's posts: the latest reactor, how many others
- * there are, and the kinds sent. A post whose reactions have all gone has no entry.
- */
-export async function summarizeReactions(ctx, postIds) {
-  const summaries = new Map();
-  if (postIds.length === 0) return summaries;
-  for (const [postId, totals] of await totalsFromOthers(ctx, postIds)) {
-    const latestOfEach = await Promise.all(
-      REACTION_KINDS.map((kind) => findLatestReaction(ctx.db, ctx.viewer.id, { postId, kind })),
-    );
-    const sent = latestOfEach.filter(Boolean);
-    if (sent.length === 0) continue;
-    summaries.set(postId, {
-      actorId: sent.toSorted((a, b) => b.createdAt - a.createdAt)[0].userId,
-      othersCount: Math.max(totals.reactors - 1, 0),
-      kinds: sent.map(({ kind }) => kind),
-    });
-  }
-  return summaries;
 }
 
 function mostResponsivePatterns(received) {
@@ -52,7 +30,7 @@ function mostResponsivePatterns(received) {
 
 export async function readGarden(ctx) {
   const { db, viewer } = ctx;
-  const totals = [...(await totalsFromOthers(ctx, await shownPostIdsBy(db, viewer.id))).values()];
+  const totals = [...(await totalsFromOthers(ctx)).values()];
   const sumOf = (kind) => totals.reduce((sum, ofPost) => sum + ofPost[kind], 0);
 
   const rows = await findReceivedReactions(db, viewer.id, PATTERN_SAMPLE);
