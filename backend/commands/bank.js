@@ -42,6 +42,7 @@ async function report({ live, local, seeds, members }) {
     console.log(describeUsage(await withContext({ local }, bankUsage)));
     return;
   }
+  console.error('Simulating members…');
   const runs = RUNS.map((run) => ({ ...run, ...bankQuality(bank, { seeds, members, ...run }) }));
   console.log(describeQuality({ seeds, members }, runs));
 }
