@@ -12,6 +12,7 @@ import { serveWebApp } from './http/webApp.js';
 import { importAll } from './importAll.js';
 import { openParts } from './openParts.js';
 import { contextOf } from './services/context.js';
+import { openRanking } from './services/ranking.js';
 import { rescoreIfBankChanged } from './services/rescoring.js';
 
 const BODY_MAX_BYTES = 64 * 1024;
@@ -44,6 +45,7 @@ export async function createApp(config, overrides) {
   app.decorate('parts', parts);
   app.addHook('onClose', parts.close);
   await rescoreIfBankChanged(contextOf(parts));
+  parts.ranking = await openRanking(parts);
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

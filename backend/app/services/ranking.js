@@ -1,0 +1,57 @@
+import { setImmediate } from 'node:timers/promises';
+import { RankingIndex } from '../matching/ranking/rankingIndex.js';
+import { findRankedUsers, findRankedUsersAfter } from '../models/discover.js';
+import { createPassCache } from './passCache.js';
+
+const USERS_PER_READ = 2000;
+
+/** The ranking index, loaded from the database and kept current from the change log. */
+export async function openRanking({ db, bank, changeLog }) {
+  const index = new RankingIndex(bank);
+  const passCache = createPassCache(db, index);
+
+  function put(user) {
+    user.discoverable = user.status === 'active' && !user.held;
+    index.put(user);
+  }
+
+  async function loadEveryone() {
+    for (let afterId = ''; afterId !== undefined;) {
+      const users = await findRankedUsersAfter(db, afterId, USERS_PER_READ);
+      users.forEach(put);
+      afterId = users.at(-1)?.id;
+    }
+  }
+
+  async function applyChanges(changes) {
+    await passCache.apply(changes);
+    const changed = changes.filter(({ type }) => type === 'member:changed');
+    const ids = [...new Set(changed.map(({ data }) => data.id))];
+    if (ids.length === 0) return;
+    const users = await findRankedUsers(db, ids);
+    ids.forEach((id) => index.remove(id));
+    users.forEach(put);
+  }
+
+  const { catchUp } = await changeLog.follow(applyChanges, loadEveryone);
+
+  // One ranking to a turn of the event loop, so that a burst of them cannot shut other requests out.
+  let lastTurn = Promise.resolve();
+  const takeTurn = () => (lastTurn = lastTurn.then(() => setImmediate()));
+
+  return {
+    /** Await this first, outside any transaction, for the rest to know of all that is committed. */
+    catchUp,
+    compatibility: (viewerId, memberId) => index.compatibility(viewerId, memberId),
+    compatibleWith: (viewerId, least) => index.compatibleWith(viewerId, least),
+
+    /** As the index's `rank`, leaving out the viewer's passes and `leftOutIds`. */
+    async rank({ leftOutIds, ...request }) {
+      const passed = await passCache.passedBy(request.viewer.id);
+      await takeTurn();
+      const others = new Set(leftOutIds.map((id) => index.numberOf(id)));
+      const isLeftOut = (number) => passed.has(number) || others.has(number);
+      return index.rank({ ...request, isLeftOut });
+    },
+  };
+}
