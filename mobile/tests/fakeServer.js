@@ -4,6 +4,7 @@ import { DEFAULT_PREFERENCES } from '#core/schemas/preferences.js';
 import { createStore } from '../src/store/createStore';
 import { http } from '../src/store/http';
 import { restoreSession, signIn } from '../src/store/session';
+import { StoreProvider } from '../src/store/storeProvider';
 import { installFakeSocket } from './fakeSocket';
 import { accountOf, profileOf } from './members';
 
@@ -126,3 +127,9 @@ export async function resetDevice() {
 }
 
 afterEach(resetDevice);
+
+/** A `wrapper` for `render` and `renderHook`. */
+export const wrapperOf = (store) =>
+  function Wrapper({ children }) {
+    return <StoreProvider store={store}>{children}</StoreProvider>;
+  };

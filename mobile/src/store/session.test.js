@@ -6,27 +6,16 @@ import {
   refusal,
   sessionOf,
   signedInStore,
+  wrapperOf,
 } from '../../tests/fakeServer';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { cardOf } from '../../tests/members';
 import { discoverList, setPassed } from './discover';
-import {
-  request,
-  selectUserId,
-  StoreProvider,
-  useAccount,
-  usePagedList,
-  usePreferences,
-} from './index';
+import { request, selectUserId, useAccount, usePagedList, usePreferences } from './index';
 import { selectWrites } from './outbox/outboxSlice';
 import { saveSession } from './savedSession';
 import { signIn, signOut } from './session';
-
-const wrapperOf = (store) =>
-  function Wrapper({ children }) {
-    return <StoreProvider store={store}>{children}</StoreProvider>;
-  };
 
 const needsFreshToken = ({ headers }) =>
   headers.Authorization === 'Bearer fresh' ? { ok: true } : refusal(401, 'signedOut');
