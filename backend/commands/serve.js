@@ -1,3 +1,4 @@
+import { addSamples } from '../../samples/index.js';
 import { checkSafeToListen, readConfig } from '../app/config.js';
 import { createApp } from '../app/createApp.js';
 import { SetupError } from '../app/errors.js';
@@ -22,6 +23,7 @@ async function run({ local }) {
   checkSafeToListen(config);
   const app = await createApp(config);
   scheduleJobs(app);
+  if (local) await addSamples(app);
 
   const address = await listen(app, config);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());

@@ -11,9 +11,10 @@ import { createDatabase } from './database.js';
 
 /**
  * The real server on a free loopback port with the sign-in stand-in. Its database is in memory,
- * or on the PostgreSQL of TEST_DATABASE_URL. `env` adds settings; `onDisk` allows `restart`.
+ * or on the PostgreSQL of TEST_DATABASE_URL. `env` adds settings; `onDisk` allows `restart`;
+ * `beforeListen(app)` can add to it, as `addSamples` does.
  */
-export async function startServer({ env, onDisk = false, bank } = {}) {
+export async function startServer({ env, onDisk = false, bank, beforeListen } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'personality-dating-'));
   const database = await createDatabase();
   const config = readConfig({
@@ -29,6 +30,7 @@ export async function startServer({ env, onDisk = false, bank } = {}) {
 
   async function listen(port, overrides) {
     server.app = await createApp(config, { clock, ...overrides });
+    await beforeListen?.(server.app);
     server.address = await server.app.listen({ host: '127.0.0.1', port });
     server.db = server.app.parts.db;
     server.guest = createClient(server.address);
