@@ -14,6 +14,7 @@ import { openParts } from './openParts.js';
 import { contextOf } from './services/context.js';
 import { openRanking } from './services/ranking.js';
 import { rescoreIfBankChanged } from './services/rescoring.js';
+import { allowUpgrades } from './socket/acceptSockets.js';
 
 const BODY_MAX_BYTES = 64 * 1024;
 
@@ -52,6 +53,7 @@ export async function createApp(config, overrides) {
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(replyNotFound);
   acceptEmptyJson(app);
+  await allowUpgrades(app);
   requireSignIn(app);
   await addGuards(app);
   await app.register(swagger, { openapi, transform: jsonSchemaTransform });

@@ -4,7 +4,7 @@ import { checkAccess } from '../services/visibility/access.js';
 
 /** A browser cannot set headers on a WebSocket, so there the token follows `bearer` as a subprotocol. */
 const tokenOf = ({ headers }) =>
-  /^bearer,? +(\S+)$/i.exec(headers.authorization ?? headers['sec-websocket-protocol'] ?? '')?.[1];
+  /^bearer[, ]+(\S+)$/i.exec(headers.authorization ?? headers['sec-websocket-protocol'] ?? '')?.[1];
 
 /** Every route needs a member unless its config names another `access`. */
 export function requireSignIn(app) {

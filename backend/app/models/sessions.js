@@ -16,6 +16,17 @@ export async function findViewerByToken(db, tokenHash, renewedSince) {
   return { sessionId, viewer: userFromRow(user) };
 }
 
+/** The status of the member behind a session, if the session still exists. */
+export async function findSessionStatus(db, id) {
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select('users.status')
+    .where('sessions.id', '=', id)
+    .executeTakeFirst();
+  return row?.status;
+}
+
 export const lockSession = (db, id) =>
   lockingRows(db, db.selectFrom('sessions').selectAll().where('id', '=', id)).executeTakeFirst();
 

@@ -41,6 +41,11 @@ export async function findVisibleUsers(db, viewerId, ids) {
   return rows.map(userFromRow);
 }
 
+export const findUserStatuses = async (db, ids) =>
+  ids.length === 0
+    ? []
+    : db.selectFrom('users').select(['id', 'status']).where('id', 'in', ids).execute();
+
 export async function lockUserIdsAfter(db, id, limit) {
   const query = db.selectFrom('users').select('id').where('id', '>', id).orderBy('id').limit(limit);
   return (await lockingRows(db, query).execute()).map((row) => row.id);
