@@ -11,6 +11,7 @@ import {
   updateConnectionsBetween,
 } from '../models/connections.js';
 import { findConversationIds, openConversation } from '../models/conversations.js';
+import { endGamesBetween } from '../models/games.js';
 import { newId } from '../secrets.js';
 import { spendDailyAllowance } from './dailyLimit.js';
 import { pushLive } from './live.js';
@@ -135,6 +136,7 @@ export async function declineRequest(ctx, id) {
 /** Ends whatever is open between the viewer and another member. The caller holds the pair's lock. */
 export async function disconnect(ctx, otherId) {
   await updateConnectionsBetween(ctx.db, [ctx.viewer.id, otherId], { state: 'removed' });
+  await endGamesBetween(ctx.db, [ctx.viewer.id, otherId]);
   announcePair(ctx, otherId);
 }
 

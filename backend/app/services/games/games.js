@@ -1,0 +1,40 @@
+import { orNotFound } from '../../errors.js';
+import { findGame, pageGames } from '../../models/games.js';
+import { loadMembers } from '../members.js';
+import { presentGame } from './present.js';
+
+/** The stored game, frozen answers and all. Only `presentGame` may turn it into a reply. */
+export const visibleGame = async ({ db, viewer }, id) =>
+  orNotFound(await findGame(db, viewer.id, id));
+
+async function presentGames(ctx, games) {
+  const members = await loadMembers(
+    ctx,
+    games.map((game) => game.otherId),
+  );
+  return games
+    .filter((game) => members.has(game.otherId))
+    .map((game) => presentGame(ctx, game, members.get(game.otherId)));
+}
+
+export async function showGame(ctx, id) {
+  const [game] = await presentGames(ctx, [await visibleGame(ctx, id)]);
+  return orNotFound(game);
+}
+
+export async function listGames(ctx, filter) {
+  const page = await pageGames(ctx.db, ctx.viewer.id, ctx.now, filter);
+  return { ...page, items: await presentGames(ctx, page.items) };
+}
+
+/** For the data download: every game that the viewer can open, as they see it. */
+export async function exportGames(ctx) {
+  const games = [];
+  let cursor;
+  do {
+    const page = await listGames(ctx, { cursor });
+    games.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return games.map(({ member, ...game }) => ({ ...game, playedWith: member.displayName }));
+}
