@@ -1,0 +1,4 @@
+import { useGames } from '../../../store/games.js';
+
+export const useTurnsWaiting = () =>
+  useGames({ turn: 'yours' }).items.filter(({ turn }) => turn === 'yours').length;

@@ -1,0 +1,1 @@
+export const MODE_ICONS = { guess: 'sparkles', ask: 'chatbubble-ellipses' };

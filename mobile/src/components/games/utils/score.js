@@ -1,0 +1,3 @@
+import { GAME_QUESTIONS } from '#core/limits.js';
+
+export const scoreText = (correctCount) => `${correctCount}/${GAME_QUESTIONS}`;
