@@ -36,7 +36,8 @@ export const notification = z.object({
   createdAt: time,
 });
 
-export const seenUpTo = z.object({ upTo: z.iso.datetime() });
+/** All notifications up to a time, or with an `id` that one alone. */
+export const seenUpTo = z.object({ upTo: z.iso.datetime(), id: id.optional() });
 
 export const testNotification = z.object({ target: notificationTarget.optional() }).nullish();
 

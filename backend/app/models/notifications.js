@@ -100,8 +100,11 @@ const seeing = (db, userId) =>
     .where('userId', '=', userId)
     .where('seen', '=', 0);
 
-export const markSeenUpTo = (db, userId, time) =>
-  seeing(db, userId).where('createdAt', '<=', time).execute();
+export const markSeenUpTo = (db, userId, time, id) =>
+  seeing(db, userId)
+    .where('createdAt', '<=', time)
+    .$if(Boolean(id), (query) => query.where('id', '=', id))
+    .execute();
 
 export const markTargetSeen = (db, userId, kind, targetId) =>
   seeing(db, userId).where('kind', '=', kind).where('targetId', '=', targetId).execute();

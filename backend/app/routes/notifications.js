@@ -35,7 +35,7 @@ export default async function notificationRoutes(app) {
     app,
     'PUT /notifications/seen',
     { summary: 'Mark notifications up to a time as seen', body: seenUpTo },
-    (ctx, { body }) => markNotificationsSeen(ctx, body.upTo),
+    (ctx, { body }) => markNotificationsSeen(ctx, body),
   );
 
   route(

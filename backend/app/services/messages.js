@@ -1,6 +1,7 @@
 import { toIso } from '#core/time.js';
 import { notFound, orNotFound } from '../errors.js';
 import { findPartner, updateSide, updateSides } from '../models/conversations.js';
+import { findGame } from '../models/games.js';
 import {
   findMessages,
   findMessagesFrom,
@@ -52,6 +53,7 @@ export async function sendMessage(ctx, { conversationId, clientId, text, mediaKe
 
   await lockConversation(ctx, conversationId);
   const { otherId, lastSeq } = await writableSide(ctx, conversationId);
+  if (gameId && (await findGame(db, viewer.id, gameId))?.otherId !== otherId) throw notFound();
   const row = {
     id: newId(),
     conversationId,

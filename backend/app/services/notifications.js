@@ -106,8 +106,8 @@ export async function getNotification(ctx, id) {
 }
 
 /** `upTo` is the time of the newest one shown, so that one arriving meanwhile stays unseen. */
-export async function markNotificationsSeen(ctx, upTo) {
-  await markSeenUpTo(ctx.db, ctx.viewer.id, Date.parse(upTo));
+export async function markNotificationsSeen(ctx, { upTo, id }) {
+  await markSeenUpTo(ctx.db, ctx.viewer.id, Date.parse(upTo), id);
   announceChange(ctx, [ctx.viewer.id]);
 }
 

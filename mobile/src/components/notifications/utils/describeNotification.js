@@ -1,0 +1,11 @@
+import { i18n } from '../../../i18n/index.js';
+
+/** A notification as one sentence. It never holds a message's words or a game's score. */
+export function describeNotification({ kind, actor, othersCount, details = [] }) {
+  const key = kind === 'reaction' && othersCount > 0 ? 'reactions' : kind;
+  return i18n.t(`notifications:kinds.${key}`, {
+    context: details.length > 1 ? 'both' : details[0],
+    count: othersCount,
+    name: actor?.displayName,
+  });
+}
