@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { TOP_PATTERNS } from '#core/limits.js';
 import { AREA_OF_PATTERN, AREAS } from '#core/patterns.js';
-import { space } from '../../context/theme.js';
+import { makeStyles, space } from '../../context/theme.js';
 import { Button, Card, Text } from '../ui/index.js';
 import { AreaHeading } from './areaHeading.js';
 import { Caveat } from './caveat.js';
@@ -14,6 +13,7 @@ import { PatternHero } from './patternHero.js';
 
 export function FormedPatterns({ profile: { archetypeId, scores, ranking, answerCount } }) {
   const { t } = useTranslation('questions-ui');
+  const styles = useStyles();
   const navigation = useNavigation();
   const patterns = ranking.map((id) => ({ id, score: scores[id] }));
   const open = (patternId) => navigation.navigate('Pattern', { patternId });
@@ -23,6 +23,8 @@ export function FormedPatterns({ profile: { archetypeId, scores, ranking, answer
       <PatternHero patternId={archetypeId} overline={t('reveal.yourArchetype')} size={150}>
         <Button
           compact
+          variant="ghost"
+          icon="book-outline"
           label={t('myPatterns.readPortrait')}
           onPress={() => open(archetypeId)}
           style={styles.portrait}
@@ -54,7 +56,7 @@ export function FormedPatterns({ profile: { archetypeId, scores, ranking, answer
   );
 }
 
-const styles = StyleSheet.create({
-  portrait: { marginTop: space.sm },
+const useStyles = makeStyles(({ colors }) => ({
+  portrait: { marginTop: space.sm, backgroundColor: colors.card },
   all: { marginTop: space.sm },
-});
+}));

@@ -15,7 +15,7 @@ export function ReasonsCard({ patternId, profile: { scores, ranking } }) {
   const rank = ranking.indexOf(patternId) + 1;
 
   return (
-    <Card title={t('pattern.why')}>
+    <Card title={t(rank === 1 ? 'pattern.why' : 'pattern.inYou')}>
       <PatternBar patternId={patternId} score={scores[patternId]} />
       <QueryState query={query}>
         {({ items }) => (

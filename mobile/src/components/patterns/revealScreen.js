@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../context/theme.js';
 import { usePatternProfile } from '../../store/answers.js';
+import { UnloadedScreen } from '../questions/unloadedScreen.js';
 import { Button, Card, ListRow, Screen } from '../ui/index.js';
 import { Arriving } from './arriving.js';
 import { Caveat } from './caveat.js';
@@ -13,17 +14,20 @@ import { PatternTraits } from './patternTraits.js';
 import { Portrait } from './portrait.js';
 import { ShareButton } from './shareButton.js';
 
-/** Opened by `ArchetypeWatcher`, so the profile is loaded and has an archetype. */
 export function RevealScreen({ navigation, route }) {
   const { t } = useTranslation('questions-ui');
-  const { archetypeId, ranking, answerCount } = usePatternProfile().data;
-  const { soft } = usePatternColors(archetypeId);
+  const query = usePatternProfile();
+  const { archetypeId, ranking, answerCount } = query.data ?? {};
+  const colors = usePatternColors(archetypeId);
+
+  if (!archetypeId) return <UnloadedScreen query={query} />;
+
   const runnerUpId = ranking[1];
 
   return (
     <Screen
       scroll
-      headerColor={soft}
+      headerColor={colors.soft}
       right={<ShareButton archetypeId={archetypeId} />}
       footer={
         <Button

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../context/toasts.js';
+import { showError, showToast } from '../../context/toasts.js';
 import { shareText } from '../../device/shareText.js';
 import { IconButton } from '../ui/index.js';
 
@@ -15,7 +15,7 @@ export function ShareButton({ archetypeId }) {
         essence: words('essence'),
         portrait: words('portrait'),
       }),
-    );
+    ).catch(showError);
     if (outcome === 'copied') showToast(t('reveal.copied'));
   }
 

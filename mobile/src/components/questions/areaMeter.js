@@ -37,7 +37,7 @@ export function AreaMeter({ area, count, total, isSelected, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  meter: { flexGrow: 1, flexShrink: 1, minWidth: 48, gap: 2 },
+  meter: { flexGrow: 1, flexShrink: 1, minWidth: 50, gap: 2 },
   tab: {
     paddingHorizontal: 3,
     paddingVertical: space.sm,

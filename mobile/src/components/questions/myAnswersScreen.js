@@ -38,7 +38,10 @@ export function MyAnswersScreen({ navigation }) {
           icon="chatbox-ellipses-outline"
           title={t('myAnswers.emptyTitle')}
           message={t('myAnswers.emptyMessage')}
-          action={{ label: t('answerMore'), onPress: () => navigation.popTo('Questions') }}
+          action={{
+            label: t('answerMore'),
+            onPress: () => navigation.navigate('Questions', undefined, { pop: true }),
+          }}
         />
       )}
     </Screen>

@@ -10,10 +10,17 @@ import { useAnswerDraft } from './hooks/useAnswerDraft.js';
 import { useQuestionTrail } from './hooks/useQuestionTrail.js';
 
 /**
- * A screen that asks one question after another, under `progress`. `ending` shows when none is
- * left, and `interlude`, while there is one, takes the question's place.
+ * A screen that asks one question after another, between `progress` and `children`. `ending` shows
+ * when none is left, and `interlude`, while there is one, takes the question's place.
  */
-export function QuestionFlow({ questionnaire, progress, interlude, ending, ...screenProps }) {
+export function QuestionFlow({
+  questionnaire,
+  progress,
+  interlude,
+  ending,
+  children,
+  ...screenProps
+}) {
   const { t } = useTranslation('questions-ui');
   const skipQuestion = useSkipQuestion();
   const { question, forward, back } = useQuestionTrail(questionnaire.upcoming);
@@ -67,6 +74,7 @@ export function QuestionFlow({ questionnaire, progress, interlude, ending, ...sc
       <Animated.View key={question.id} entering={FadeIn.duration(180)}>
         <AnswerForm question={question} draft={draft} />
       </Animated.View>
+      {children}
     </Screen>
   );
 }

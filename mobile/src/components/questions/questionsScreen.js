@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ANSWERS_FOR_ARCHETYPE } from '#core/limits.js';
 import { space } from '../../context/theme.js';
 import { usePatternProfile, useQuestionnaire } from '../../store/answers.js';
@@ -16,7 +16,7 @@ export function QuestionsScreen({ navigation }) {
   const { t } = useTranslation('questions-ui');
   const query = useQuestionnaire();
   const profile = usePatternProfile().data;
-  const [answersOnUnscored, setAnswersOnUnscored] = useState(false);
+  const [choseToGoOn, setChoseToGoOn] = useState(false);
 
   if (!query.data) return <UnloadedScreen query={query} title={t('flow.title')} />;
 
@@ -38,17 +38,14 @@ export function QuestionsScreen({ navigation }) {
       contentStyle={styles.content}
       questionnaire={query.data}
       progress={
-        <View style={styles.progress}>
+        <>
           {archetypeId && <ArchetypeStrip archetypeId={archetypeId} answerCount={answerCount} />}
           {archetypeId === null && <FormingMeter answerCount={answerCount} />}
-          <AreaProgress questions={questions} answers={answers} />
-        </View>
+        </>
       }
       interlude={
         isAwaitingArchetype &&
-        !answersOnUnscored && (
-          <AwaitingArchetype onKeepAnswering={() => setAnswersOnUnscored(true)} />
-        )
+        !choseToGoOn && <AwaitingArchetype onKeepAnswering={() => setChoseToGoOn(true)} />
       }
       ending={
         <EmptyState
@@ -58,11 +55,13 @@ export function QuestionsScreen({ navigation }) {
           action={{ label: t('myPatterns.title'), onPress: () => navigation.popTo('MyPatterns') }}
         />
       }
-    />
+    >
+      <AreaProgress questions={questions} answers={answers} style={styles.areas} />
+    </QuestionFlow>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, paddingTop: 0, paddingBottom: space.sm },
-  progress: { gap: space.sm },
+  content: { gap: space.md, paddingTop: 0, paddingBottom: space.md },
+  areas: { marginTop: 'auto' },
 });
