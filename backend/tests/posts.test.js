@@ -130,6 +130,10 @@ describe('comments', () => {
       textsOf(written.slice(19)),
     );
     expect(await author.all(`${path}?from=${written[1].id}`)).toHaveLength(45);
+    expect(await author.get(`${path}?from=latest`)).toMatchObject({
+      items: { length: 3 },
+      hasEarlier: true,
+    });
     await reader.delete(`/comments/${written[22].id}`);
     expect(await author.refusal('GET', `${path}?from=${written[22].id}`)).toBe('404 notFound');
   });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { COMMENT_MAX_LENGTH, POST_MAX_LENGTH, POST_PHOTOS_MAX } from '../limits.js';
-import { failsAs, id, idParams, pageQuery, time, typedText, uniqueList } from './common.js';
+import { failsAs, id, idParams, pageOf, pageQuery, time, typedText, uniqueList } from './common.js';
 import { member, patternId, relation } from './users.js';
 
 export const AUDIENCES = ['connections', 'public'];
@@ -59,7 +59,9 @@ export const garden = z.object({
 
 export const commentInput = z.object({ text: typedText({ min: 1, max: COMMENT_MAX_LENGTH }) });
 
-/** With `from`, the list begins a little before that comment. */
+export const LATEST_COMMENT = 'latest';
+
+/** With `from`, a comment's id or `LATEST_COMMENT`, the list begins a little before that one. */
 export const commentsQuery = pageQuery.extend({ from: id.optional() });
 
 export const comment = z.object({
@@ -69,3 +71,6 @@ export const comment = z.object({
   text: z.string(),
   createdAt: time,
 });
+
+/** `hasEarlier` is set when `from` left comments out. */
+export const commentsPage = pageOf(comment).extend({ hasEarlier: z.literal(true).optional() });

@@ -1,5 +1,5 @@
-import { idParams, pageOf } from '#core/schemas/common.js';
-import { comment, commentInput, commentsQuery } from '#core/schemas/posts.js';
+import { idParams } from '#core/schemas/common.js';
+import { comment, commentInput, commentsPage, commentsQuery } from '#core/schemas/posts.js';
 import { route } from '../http/route.js';
 import { addComment, deleteComment, listComments } from '../services/comments.js';
 
@@ -11,7 +11,7 @@ export default async function commentRoutes(app) {
       summary: "List a post's comments, oldest first",
       params: idParams,
       query: commentsQuery,
-      reply: pageOf(comment),
+      reply: commentsPage,
     },
     (ctx, { params, query }) => listComments(ctx, params.id, query),
   );

@@ -1,3 +1,4 @@
+import { LATEST_COMMENT } from '#core/schemas/posts.js';
 import { toIso } from '#core/time.js';
 import { notFound } from '../errors.js';
 import {
@@ -26,21 +27,28 @@ const present = ({ id, postId, text, createdAt }, author) => ({
 });
 
 async function cursorAt(ctx, postId, commentId) {
-  const comment = await visibleComment(ctx, commentId);
+  const comment =
+    commentId === LATEST_COMMENT
+      ? { postId, position: Number.MAX_SAFE_INTEGER }
+      : await visibleComment(ctx, commentId);
   if (comment.postId !== postId) throw notFound();
   return cursorBefore(ctx.db, ctx.viewer.id, comment, LEAD_IN);
 }
 
 export async function listComments(ctx, postId, { cursor, from }) {
   await visiblePost(ctx, postId);
-  const start = cursor ?? (from && (await cursorAt(ctx, postId, from)));
-  const page = await pageComments(ctx.db, ctx.viewer.id, postId, start);
+  const jump = from && !cursor && (await cursorAt(ctx, postId, from));
+  const page = await pageComments(ctx.db, ctx.viewer.id, postId, jump || cursor);
   const authors = await loadMembers(
     ctx,
     page.items.map(({ authorId }) => authorId),
   );
   const items = page.items.map((comment) => present(comment, authors.get(comment.authorId)));
-  return { ...page, items: items.filter(({ author }) => author) };
+  return {
+    ...page,
+    items: items.filter(({ author }) => author),
+    ...(jump && { hasEarlier: true }),
+  };
 }
 
 export async function addComment(ctx, postId, text) {
