@@ -51,6 +51,7 @@ export async function createPost(ctx, input) {
   const id = newId();
   await attachPhotos(ctx, placeOf(id), input.mediaKeys);
   await insertPost(ctx.db, { ...input, id, authorId: ctx.viewer.id, createdAt: ctx.now });
+  ctx.emit('post:created', { id, authorId: ctx.viewer.id });
   return readPost(ctx, id);
 }
 
