@@ -88,6 +88,17 @@ describe('sending', () => {
     expect(await history(b, id)).toMatchObject([{ hasPhoto: true, photoUrl: null }]);
   });
 
+  test('a game can be shared only with its other player', async () => {
+    const { a, b, id } = await chattingPair(server);
+    const third = await server.join();
+    await connect(a, third);
+    const ask = (partner) =>
+      a.post('/games', { mode: 'ask', partnerId: partner.id, customQuestion: 'Why?' });
+    const [ours, theirs] = [await ask(b), await ask(third)];
+    expect((await a.socket.say(id, '', { gameId: ours.id })).gameId).toBe(ours.id);
+    expect((await a.socket.say(id, '', { gameId: theirs.id })).code).toBe('notFound');
+  });
+
   test('the change log never holds a member’s words', async () => {
     const { a, id } = await chattingPair(server);
     await a.socket.say(id, 'marmalade');

@@ -1,12 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { DAY, SECOND } from '#core/time.js';
 import { caughtUp, chattingPair, joinLive, sendMessage, setStatus } from './support/chat.js';
+import { comment, react, share, unreact } from './support/posts.js';
 import { sharedServer } from './support/server.js';
 
 const server = sharedServer();
 const kindsOf = async (member) => (await member.all('/notifications')).map(({ kind }) => kind);
-const publicPost = (author) => author.post('/posts', { text: 'Hello', audience: 'public' });
-const reactionTo = (post, kind) => `/posts/${post.id}/reactions/${kind}`;
 
 describe('connections', () => {
   test('a request notifies until it is answered, and accepting notifies its sender', async () => {
@@ -53,11 +52,11 @@ describe('grouping', () => {
 
   test('reactions group by post, and leave out oneself and hidden members', async () => {
     const [author, ...fans] = await Promise.all([1, 2, 3, 4].map(() => server.join()));
-    const post = await publicPost(author);
-    await author.put(reactionTo(post, 'heart'));
-    await Promise.all(fans.slice(0, 2).map((fan) => fan.put(reactionTo(post, 'flower'))));
+    const post = await share(author);
+    await react(author, post, 'heart');
+    await Promise.all(fans.slice(0, 2).map((fan) => react(fan, post, 'flower')));
     server.advance(SECOND);
-    await fans[2].put(reactionTo(post, 'heart'));
+    await react(fans[2], post, 'heart');
     expect(await author.all('/notifications')).toMatchObject([
       { actor: { id: fans[2].id }, othersCount: 2, details: ['flower', 'heart'] },
     ]);
@@ -71,11 +70,11 @@ describe('grouping', () => {
 
   test('a reaction taken back leaves the list, and giving it again rings no more', async () => {
     const [author, fan] = [await joinLive(server), await server.join()];
-    const heart = reactionTo(await publicPost(author), 'heart');
-    await fan.put(heart);
-    await fan.delete(heart);
+    const post = await share(author);
+    await react(fan, post);
+    await unreact(fan, post);
     expect(await kindsOf(author)).toEqual([]);
-    await fan.put(heart);
+    await react(fan, post);
     await caughtUp(author);
     expect(await kindsOf(author)).toEqual(['reaction']);
     expect(author.socket.all('notification:new')).toHaveLength(1);
@@ -86,7 +85,7 @@ test('a toggle silences its kind alone, and the message still arrives', async ()
   const { a, b, id } = await chattingPair(server);
   await b.patch('/preferences', { notify: { message: false } });
   await sendMessage(a, id, 'Quietly');
-  await a.put(reactionTo(await publicPost(b), 'flower'));
+  await react(a, await share(b));
   expect((await b.socket.next('message:new')).text).toBe('Quietly');
   expect(await kindsOf(b)).toEqual(['reaction']);
 });
@@ -101,13 +100,13 @@ test('a block clears both members’ notifications for good', async () => {
 
 test('a notification outlives its target, for 90 days', async () => {
   const [author, reader] = [await server.join(), await server.join()];
-  const post = await publicPost(author);
-  const comment = await reader.post(`/posts/${post.id}/comments`, { text: 'Nice' });
+  const post = await share(author);
+  const { id } = await comment(reader, post);
   await author.delete(`/posts/${post.id}`);
   server.advance(89 * DAY);
   await server.runJobs();
   expect(await author.all('/notifications')).toMatchObject([
-    { target: { type: 'comment', id: comment.id, postId: post.id } },
+    { target: { type: 'comment', id, postId: post.id } },
   ]);
   server.advance(2 * DAY);
   await server.runJobs();
@@ -116,14 +115,19 @@ test('a notification outlives its target, for 90 days', async () => {
 
 test('marking as seen spares what came after the newest one shown', async () => {
   const [author, reader] = [await server.join(), await server.join()];
-  const post = await publicPost(author);
-  const comment = () => reader.post(`/posts/${post.id}/comments`, { text: 'Nice' });
-  await comment();
+  const post = await share(author);
+  await comment(reader, post);
   const [shown] = await author.all('/notifications');
   server.advance(SECOND);
-  await comment();
+  await comment(reader, post);
   await author.put('/notifications/seen', { upTo: shown.createdAt });
   expect((await author.all('/notifications')).map(({ seen }) => seen)).toEqual([false, true]);
+
+  server.advance(SECOND);
+  await comment(reader, post);
+  const [{ id, createdAt }] = await author.all('/notifications');
+  await author.put('/notifications/seen', { id, upTo: createdAt });
+  expect((await author.all('/notifications')).map(({ seen }) => seen)).toEqual([true, false, true]);
 });
 
 test('a push token belongs to whoever registered it last', async () => {
