@@ -22,15 +22,15 @@ export function AreaMeter({ area, count, total, isSelected, onSelect }) {
         isSelected && { borderColor: strong, backgroundColor: soft },
       ]}
     >
+      <Text variant="caption" color={strong} center numberOfLines={1} adjustsFontSizeToFit>
+        {name}
+      </Text>
       <View style={styles.count}>
         <Icon name={AREA_ICONS[area]} size={15} color={strong} />
         <Text variant="label" color={strong}>
           {count}
         </Text>
       </View>
-      <Text variant="caption" color={strong} center numberOfLines={1} adjustsFontSizeToFit>
-        {name}
-      </Text>
       <ProgressBar value={count} max={total} height={4} color={strong} />
     </Meter>
   );
