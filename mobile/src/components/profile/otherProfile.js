@@ -1,4 +1,5 @@
 import { CompatibilitySummary } from '../compatibility/compatibilitySummary.js';
+import { MemberPosts } from '../feed/memberPosts.js';
 import { QueryState, Screen } from '../ui/index.js';
 import { ProfileActions } from './profileActions.js';
 import { ProfileMenu } from './profileMenu.js';
@@ -21,6 +22,7 @@ export function OtherProfile({ query }) {
               <CompatibilitySummary profile={profile} />
             </ProfileView>
             {profile.relation.state === 'connected' && <SharedAnswers userId={profile.id} />}
+            <MemberPosts userId={profile.id} />
           </>
         )}
       </QueryState>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { MemberPosts } from '../feed/memberPosts.js';
 import { Button, IconButton, QueryState, Screen } from '../ui/index.js';
 import { OwnShortcuts } from './ownShortcuts.js';
 import { ProfileView } from './profileView.js';
@@ -25,6 +26,7 @@ export function OwnProfile({ query }) {
             <ProfileView profile={profile} onFormingPress={open('Questions')}>
               <OwnShortcuts />
             </ProfileView>
+            <MemberPosts userId={profile.id} />
           </>
         )}
       </QueryState>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs.js';
 import { removeConnection } from '../../store/connections.js';
 import { useWrite } from '../../store/index.js';
+import { useConfirmBlock } from '../safety/hooks/useConfirmBlock.js';
 import { IconButton } from '../ui/index.js';
 
 /** The "•••" of someone else's profile. */
@@ -11,6 +12,7 @@ export function ProfileMenu({ profile }) {
   const navigation = useNavigation();
   const { confirm, menu } = useDialogs();
   const remove = useWrite(removeConnection);
+  const confirmBlock = useConfirmBlock();
   const { id: userId, displayName: name, relation } = profile;
 
   async function confirmRemoval() {
@@ -21,6 +23,10 @@ export function ProfileMenu({ profile }) {
       destructive: true,
     });
     if (isSure) remove({ userId, connectionId: relation.connectionId });
+  }
+
+  async function block() {
+    if (await confirmBlock(profile)) navigation.popToTop();
   }
 
   const betweenConnections = [
@@ -39,6 +45,7 @@ export function ProfileMenu({ profile }) {
       onPress: () =>
         navigation.navigate('Report', { targetType: 'user', targetId: userId, userId }),
     },
+    { label: t('menu.block'), icon: 'ban-outline', destructive: true, onPress: block },
   ];
 
   return (
