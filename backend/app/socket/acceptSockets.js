@@ -1,6 +1,7 @@
 import websocket from '@fastify/websocket';
 import { SECOND } from '#core/time.js';
 import { findSessionStatus } from '../models/sessions.js';
+import { createSharedCommits } from '../services/sharedCommits.js';
 import { takeFrames } from './frames.js';
 import { createHub } from './hub.js';
 import { CLOSE_CODES, FRAME_MAX_BYTES } from './limits.js';
@@ -36,6 +37,7 @@ export const allowUpgrades = (app) =>
 export async function acceptSockets(app) {
   const { parts } = app;
   const hub = createHub(parts);
+  const transactAs = createSharedCommits(parts);
   const postWatch = createPostWatch(parts, hub);
   await parts.changeLog.follow(createRelay(parts, { hub, postWatch }));
   app.addHook('preClose', async () => postWatch.stop());
@@ -47,7 +49,7 @@ export async function acceptSockets(app) {
     const link = createLink(socket, { userId: viewer.id, sessionId });
     hub.add(link);
     socket.on('close', () => hub.remove(link));
-    takeFrames(parts, socket, { link, hub });
+    takeFrames(parts, socket, { link, hub, transactAs });
     // Read afresh: the log may have passed a sign-out or a suspension during the handshake.
     dismissUnlessActive(link, await findSessionStatus(parts.db, sessionId));
   };

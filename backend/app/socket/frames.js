@@ -2,7 +2,6 @@ import * as z from 'zod';
 import { clientId } from '#core/schemas/chat.js';
 import { badInput, overLimit } from '../errors.js';
 import { toRefusal } from '../http/errorReplies.js';
-import { contextOf, transact } from '../services/context.js';
 import { checkAccess } from '../services/visibility/access.js';
 import { createAllowance } from './allowance.js';
 import { CLIENT_EVENTS } from './clientEvents.js';
@@ -26,14 +25,14 @@ function checkData(schema, given) {
   throw badInput('invalidInput', `${path.join('.')}: ${message}`);
 }
 
-async function act(parts, frame, { link, hub }) {
+async function act(frame, { link, hub, transactAs }) {
   if (!frame) throw badInput('malformedFrame', 'A frame is JSON of the form { event, data }.');
   if (!Object.hasOwn(CLIENT_EVENTS, frame.event)) {
     throw badInput('unknownEvent', 'There is no such event.');
   }
   const event = CLIENT_EVENTS[frame.event];
   const data = checkData(event.data, frame.data);
-  const result = await transact(contextOf(parts, { id: link.userId }), (ctx) => {
+  const result = await transactAs(link.userId, (ctx) => {
     checkAccess(ctx.viewer, 'member');
     return event.handle(ctx, data);
   });
@@ -44,7 +43,7 @@ async function act(parts, frame, { link, hub }) {
  * Acts on a socket's frames one at a time, in order. Nothing more is read while any wait,
  * so a fast sender fills its own buffers and not the server's memory.
  */
-export function takeFrames(parts, socket, { link, hub }) {
+export function takeFrames(parts, socket, { link, hub, transactAs }) {
   const refusals = createAllowance(REFUSAL_RATE, parts.clock);
   let turn = Promise.resolve();
   let waiting = 0;
@@ -69,7 +68,7 @@ export function takeFrames(parts, socket, { link, hub }) {
 
     if (waiting++ > 0) socket.pause();
     turn = turn
-      .then(() => act(parts, frame, { link, hub }))
+      .then(() => act(frame, { link, hub, transactAs }))
       .catch((error) => refuse(frame, error))
       .finally(() => --waiting === 0 && socket.resume());
   });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDialogs } from '../../context/dialogs.js';
 import { makeStyles } from '../../context/theme.js';
+import { useConfirmBlock } from '../safety/hooks/useConfirmBlock.js';
 import { BackHeader, IconButton, MemberRow, Text } from '../ui/index.js';
 import { useIsTyping } from './hooks/typing.js';
 
@@ -11,6 +12,7 @@ export function ConversationHeader({ conversation }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { menu } = useDialogs();
+  const confirmBlock = useConfirmBlock();
   const isTyping = useIsTyping(conversation);
   const { member, memberHidden, readOnly } = conversation;
   const { id: userId, displayName, archetypeId } = member;
@@ -28,6 +30,12 @@ export function ConversationHeader({ conversation }) {
       icon: 'flag-outline',
       onPress: () =>
         navigation.navigate('Report', { targetType: 'user', targetId: userId, userId }),
+    },
+    {
+      label: t('menu.block'),
+      icon: 'ban-outline',
+      destructive: true,
+      onPress: async () => (await confirmBlock(member)) && navigation.popToTop(),
     },
   ];
 
