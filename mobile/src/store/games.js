@@ -6,7 +6,7 @@ import { isGone } from './failure';
 import { onLiveConnect, onLiveEvent } from './live';
 import { alsoChanges, defineWrite } from './outbox/writeKinds';
 import { findItem, removeItems } from './pages';
-import { useCached, usePagedList, useQuery } from './queries';
+import { usePagedList, useQuery } from './queries';
 import { saveValue, useSavedValue } from './savedValues';
 
 const gamesList = definePagedList('games', {
@@ -28,13 +28,12 @@ export const useGuessRecord = (userId) => useQuery(recordQuery, userId, { skip: 
 /** Falls back on the game's row in the lists, so that a game never opened before opens offline. */
 export function useGame(id) {
   const query = useQuery(gameQuery, id);
+  const fromCache = { skip: Boolean(query.data), refetchOnMountOrArgChange: false };
   const listed = [
-    useCached(gamesList, { turn: 'yours' }),
-    useCached(gamesList, { turn: 'theirs' }),
-    useCached(gamesList, { turn: 'finished' }),
-  ]
-    .map((list) => list && findItem(list, (item) => item.id === id))
-    .find(Boolean);
+    ...usePagedList(gamesList, { turn: 'yours' }, fromCache).items,
+    ...usePagedList(gamesList, { turn: 'theirs' }, fromCache).items,
+    ...usePagedList(gamesList, { turn: 'finished' }, fromCache).items,
+  ].find((item) => item.id === id);
   return { ...query, data: query.data ?? (isGone(query.error) ? undefined : listed) };
 }
 
