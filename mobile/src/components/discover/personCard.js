@@ -17,7 +17,7 @@ export function PersonCard({ card, isActive, isCompact }) {
   const { strong, soft } = useArchetypeColors(card);
   const why = useWhy(card.topPatternIds);
   const { id: userId, displayName: name, archetypeId, bio } = card;
-  const tabIndex = isActive ? 0 : -1;
+  const whenInactive = !isActive && { tabIndex: -1, onPress: undefined };
 
   const openProfile = () => navigation.navigate('Profile', { userId });
 
@@ -28,14 +28,15 @@ export function PersonCard({ card, isActive, isCompact }) {
       accessible={false}
       tabIndex={-1}
       onPress={openProfile}
-      style={[styles.card, !isActive && styles.inert]}
+      {...whenInactive}
+      style={styles.card}
     >
       <View style={styles.picture}>
         <Pressable
           role="button"
           aria-label={t('openProfile', { name })}
-          tabIndex={tabIndex}
           onPress={openProfile}
+          {...whenInactive}
           style={styles.opener}
         />
         <CardPicture card={card} />
@@ -59,7 +60,7 @@ export function PersonCard({ card, isActive, isCompact }) {
               </Text>
             )}
           </View>
-          <Score member={card} ring={isCompact ? 44 : 64} tabIndex={tabIndex} />
+          <Score member={card} ring={isCompact ? 44 : 64} {...whenInactive} />
         </View>
         {why && (
           <View style={[styles.why, { backgroundColor: soft }]}>
@@ -87,7 +88,6 @@ export function PersonCard({ card, isActive, isCompact }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { flex: 1, overflow: 'hidden', borderRadius: radius.large },
-  inert: { pointerEvents: 'none' },
   picture: { flex: 1 },
   opener: { position: 'absolute', zIndex: 1, width: '100%', height: '50%' },
   panel: { gap: space.md, padding: space.lg, backgroundColor: colors.card },

@@ -33,7 +33,6 @@ export const SwipeCard = memo(function SwipeCard({ depth, isCompact, ...swipe })
         aria-hidden={!isTop}
         style={[styles.card, depth < 2 && styles.raised, !isTop && styles.inert, placed]}
       >
-        {/* A browser ends a drag with a click, which must not reach the card's buttons. */}
         <PersonCard card={swipe.card} isActive={isTop && !isDragged} isCompact={isCompact} />
         {depth === 0 && <Stamp choice="connect" x={x} />}
         {depth === 0 && <Stamp choice="pass" x={x} />}

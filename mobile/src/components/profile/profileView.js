@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../context/theme.js';
+import { Score } from '../compatibility/score.js';
 import { Chip, Text } from '../ui/index.js';
 import { ArchetypeCard } from './archetypeCard.js';
 import { EmblemPortrait } from './emblemPortrait.js';
@@ -34,7 +35,10 @@ export function ProfileView({ profile, preview, onFormingPress, children }) {
         {sample && <SampleTag style={styles.sample} />}
       </View>
       <View style={styles.about}>
-        <MemberName member={profile} />
+        <View style={styles.headline}>
+          <MemberName member={profile} style={styles.name} />
+          {!preview && <Score member={profile} />}
+        </View>
         <View style={styles.facts}>
           {facts.map((fact) => (
             <Chip key={fact.icon} {...fact} />
@@ -55,6 +59,14 @@ const styles = StyleSheet.create({
   emblem: { height: 190 },
   sample: { bottom: space.md },
   about: { gap: space.sm },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  name: { flexShrink: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   bio: { marginTop: space.xs },
 });

@@ -13,6 +13,8 @@ const FLIGHT = { duration: 260 };
 const SETTLING = { duration: 380, dampingRatio: 0.8 };
 const GLIDE_SECONDS = 0.12;
 const SLOP = 10;
+/** A browser ends a drag with a click, so the card's buttons stay off a moment longer. */
+const AFTER_DRAG = 80;
 
 /** A flick counts from half the distance, and a card thrown back towards the middle never does. */
 export function choiceOf({ translationX, velocityX }) {
@@ -43,6 +45,7 @@ export function useSwipe({ card, isTop, choice, isReturning, onChoose, onGone })
 
   const gesture = useMemo(() => {
     const decide = (made) => onChoose(card, made);
+    const endDrag = () => setTimeout(setIsDragged, AFTER_DRAG, false);
     return Gesture.Pan()
       .withTestId(`swipe-${card.id}`)
       .enabled(isTop)
@@ -53,7 +56,7 @@ export function useSwipe({ card, isTop, choice, isReturning, onChoose, onGone })
         const made = isReleased ? choiceOf(event) : null;
         x.set(made ? withTiming(DIRECTIONS[made] * offScreen, FLIGHT) : withSpring(0, SETTLING));
         if (made) scheduleOnRN(decide, made);
-        scheduleOnRN(setIsDragged, false);
+        scheduleOnRN(endDrag);
       });
   }, [card, isTop, offScreen, onChoose, x]);
 
