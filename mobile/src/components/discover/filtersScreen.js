@@ -70,6 +70,9 @@ export function FiltersScreen({ navigation }) {
           error={checked.error && describeIssue(checked.error.issues[0])}
           onChange={(interestedIn) => setWho({ ...who, interestedIn })}
         />
+      </Card>
+      <Card>
+        {' '}
         <Slider
           label={t('filters.ageMin')}
           min={MIN_AGE}
@@ -84,8 +87,8 @@ export function FiltersScreen({ navigation }) {
           value={ageMax}
           onChange={(age) => setAges(Math.min(age, ageMin), age)}
         />
-        <Text variant="caption">{t('filters.bothWays')}</Text>
       </Card>
+      <Text variant="secondary">{t('filters.bothWays')}</Text>
     </Screen>
   );
 }

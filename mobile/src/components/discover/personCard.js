@@ -39,7 +39,7 @@ export function PersonCard({ card, isActive, isCompact }) {
           {...whenInactive}
           style={styles.opener}
         />
-        <CardPicture card={card} />
+        <CardPicture card={card} isCompact={isCompact} />
       </View>
       <View style={[styles.panel, isCompact && styles.compact]}>
         <View style={styles.pattern}>
@@ -49,7 +49,7 @@ export function PersonCard({ card, isActive, isCompact }) {
               variant="heading"
               aria-level={3}
               color={strong}
-              numberOfLines={1}
+              numberOfLines={archetypeId ? 1 : 2}
               adjustsFontSizeToFit
             >
               {t(archetypeId ? `patterns:${archetypeId}.name` : 'profile:forming')}

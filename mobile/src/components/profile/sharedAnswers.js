@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { makeStyles, space, useTheme } from '../../context/theme.js';
+import { StyleSheet, View } from 'react-native';
+import { space, useTheme } from '../../context/theme.js';
 import { useSharedAnswers } from '../../store/members.js';
 import { useQuestionTexts } from '../questions/hooks/useQuestionTexts.js';
 import { valueOf } from '../questions/utils/answerValue.js';
@@ -9,7 +9,6 @@ import { Button, Card, Text } from '../ui/index.js';
 /** The answers that a connection has chosen to show. Nothing is drawn when there are none. */
 export function SharedAnswers({ userId }) {
   const { t } = useTranslation('profile');
-  const styles = useStyles();
   const { area } = useTheme();
   const { promptOf, answerOf } = useQuestionTexts();
   const { items, hasNextPage, isFetchingNextPage, fetchNextPage } = useSharedAnswers(userId);
@@ -38,6 +37,6 @@ export function SharedAnswers({ userId }) {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   answer: { gap: 2, paddingLeft: space.md, borderLeftWidth: 3 },
-}));
+});

@@ -1,9 +1,9 @@
 import { TOP_PATTERNS } from '#core/limits.js';
-import { AREAS } from '#core/patterns.js';
+import { AREA_OF_PATTERN, AREAS } from '#core/patterns.js';
 
 const STARTERS = 3;
 const MOST_SHARED_STARTERS = 2;
-/** Two scores closer than this are not worth calling a difference. */
+/** A gap of this or less, in a pattern or on average in an area, is not called a difference. */
 const NOTABLE_GAP = 10;
 
 export const topIdsOf = (patterns) => patterns.slice(0, TOP_PATTERNS).map(({ id }) => id);
@@ -25,13 +25,14 @@ export function lensesFor(myIntent, theirIntent) {
 
 const gapOf = ({ mine, theirs }) => Math.abs(mine - theirs);
 const widestFirst = (a, b) => gapOf(b) - gapOf(a);
+const firstIn = (area, rows) => rows.find(({ id }) => AREA_OF_PATTERN[id] === area) ?? null;
 
 function pickStarters(shared, onlyTheirs) {
   const about = (kind) => (row) => ({ patternId: row.id, kind });
   const common = shared.map(about('shared'));
   return [
     ...common.slice(0, MOST_SHARED_STARTERS),
-    ...onlyTheirs.map(about('theirs')),
+    ...[...onlyTheirs].sort(widestFirst).map(about('theirs')),
     ...common.slice(MOST_SHARED_STARTERS),
   ].slice(0, STARTERS);
 }
@@ -50,19 +51,18 @@ export function compare(own, { patterns, breakdown }) {
   const onlyTheirs = theirTop.filter((id) => !myTop.includes(id)).map(rowOf);
   const onlyMine = myTop.filter((id) => !theirTop.includes(id)).map(rowOf);
   const known = [...shown.keys()].map(rowOf);
-  const [widest] = [...known].sort(widestFirst);
 
   const areas = [...AREAS].sort((a, b) => breakdown[b] - breakdown[a]);
-  const [closest, furthest] = [areas[0], areas.at(-1)];
+  const [closest, last] = [areas[0], areas.at(-1)];
+  const standsApart = breakdown[last] < breakdown[closest] && 100 - breakdown[last] > NOTABLE_GAP;
+  const furthest = standsApart ? last : null;
+  const gaps = known.filter((row) => gapOf(row) > NOTABLE_GAP).sort(widestFirst);
 
   return {
     strongest: [...shared, ...onlyTheirs, ...onlyMine],
     everyPattern: patterns.length > TOP_PATTERNS ? known : null,
-    alike: { area: closest, row: shared[0] ?? null },
-    different: {
-      area: breakdown[furthest] < breakdown[closest] ? furthest : null,
-      row: gapOf(widest) >= NOTABLE_GAP ? widest : null,
-    },
+    alike: { area: closest, row: firstIn(closest, shared) },
+    different: { area: furthest, row: firstIn(furthest, gaps) },
     starters: pickStarters(shared, onlyTheirs),
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { COMPATIBILITY_LEVELS, levelOf } from '#core/compatibilityLevels.js';
-import { AREAS, PATTERN_IDS } from '#core/patterns.js';
+import { AREA_OF_PATTERN, AREAS, PATTERN_IDS } from '#core/patterns.js';
 import en from '../../../locales/en/compatibility.json';
 import es from '../../../locales/es/compatibility.json';
 import { compare, lensesFor, sharedStrengths } from './compare.js';
@@ -43,15 +43,19 @@ test('any pair gets three different starters, and nothing about a pattern that i
         expect(row.theirs).toBe(patterns.find(({ id }) => id === row.id)?.score ?? null);
       }
       expect(breakdown[alike.area]).toBe(Math.max(...Object.values(breakdown)));
-      expect(breakdown[different.area ?? alike.area]).toBe(Math.min(...Object.values(breakdown)));
+      if (different.area)
+        expect(breakdown[different.area]).toBe(Math.min(...Object.values(breakdown)));
+      for (const { area, row } of [alike, different]) {
+        if (row) expect(AREA_OF_PATTERN[row.id]).toBe(area);
+      }
     }),
     SEEDED,
   );
 });
 
-test('twins are given no difference', () => {
+test('near twins are given no difference', () => {
   const scores = Object.fromEntries(PATTERN_IDS.map((id, at) => [id, 3 * at]));
-  const breakdown = Object.fromEntries(AREAS.map((area) => [area, 100]));
+  const breakdown = Object.fromEntries(AREAS.map((area, at) => [area, 100 - at]));
   const { different, starters } = compare(ownOf(scores), {
     patterns: shownOf(scores, 5),
     breakdown,

@@ -6,15 +6,22 @@ import { useTheme } from '../../context/theme.js';
 /** Eased, since a straight ramp shows a line where it ends. */
 const OPACITIES = [0, 0.1, 0.35, 0.65, 0.9, 1];
 
-/** The soft upper edge of the scrim. It is a mask because phones ignore a gradient colour's alpha. */
-export function ScrimEdge() {
+/** Darkens its parent, fading in over `fade` points. A mask, since phones drop a stop's own alpha. */
+export function Scrim({ fade }) {
   const { colors } = useTheme();
   const id = useId();
   return (
-    <View aria-hidden style={styles.edge}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
         <Defs>
-          <LinearGradient id={`${id}ramp`} x1="0" y1="0" x2="0" y2="1">
+          <LinearGradient
+            id={`${id}ramp`}
+            x1="0"
+            y1="0"
+            x2="0"
+            y2={fade}
+            gradientUnits="userSpaceOnUse"
+          >
             {OPACITIES.map((opacity, step) => (
               <Stop
                 key={step}
@@ -33,5 +40,3 @@ export function ScrimEdge() {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ edge: { height: '18%' } });
