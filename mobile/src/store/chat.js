@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import { conversation, message, MESSAGE_STATUSES } from '#core/schemas/chat.js';
 import { amendCache } from './amendCache';
 import { definePagedList, defineQuery, refresh } from './api';
@@ -8,7 +9,7 @@ import { onLiveEvent } from './live';
 import { useWrites } from './outbox/hooks';
 import { alsoChanges, defineWrite } from './outbox/writeKinds';
 import { findItem, putFirst, removeItems } from './pages';
-import { useCached, usePagedList, useQuery } from './queries';
+import { usePagedList, useQuery } from './queries';
 import { selectUserId } from './sessionSlice';
 import './unread';
 
@@ -29,13 +30,18 @@ const messagesList = definePagedList('messages', {
 
 const withId = (id) => (item) => item.id === id;
 
+function selectListed(state, matches) {
+  const { data: list } = conversationsList.select()(state);
+  return list && findItem(list, matches);
+}
+
 export const useConversations = () => usePagedList(conversationsList);
 
 /** Until its own reply comes, and offline, a conversation is shown as the list has it. */
 export function useConversation(id) {
   const query = useQuery(conversationQuery, id);
-  const list = useCached(conversationsList);
-  return { ...query, data: query.data ?? (list && findItem(list, withId(id))) };
+  const listed = useSelector((state) => selectListed(state, withId(id)));
+  return { ...query, data: query.data ?? listed };
 }
 
 /** `{ conversationId, text, gameId }`, with at most one photo. */
@@ -100,8 +106,7 @@ onLiveEvent('message:new', (arrived, { dispatch, getState }) => {
       },
     }),
   );
-  const { data: list } = conversationsList.select()(getState());
-  if (!list || !findItem(list, withId(conversationId))) dispatch(refresh('conversations'));
+  if (!selectListed(getState(), withId(conversationId))) dispatch(refresh('conversations'));
   if (isIncoming) dispatch(refresh('unread'));
 });
 
@@ -131,8 +136,7 @@ const takeReceipt =
       }),
     );
     if (!iHaveRead) return;
-    const { data: list } = conversationsList.select()(getState());
-    const isInDoubt = list && findItem(list, withId(conversationId))?.unreadCount > 0;
+    const isInDoubt = selectListed(getState(), withId(conversationId))?.unreadCount > 0;
     dispatch(isInDoubt ? refresh('unread', 'conversations') : refresh('unread'));
   };
 
@@ -141,8 +145,7 @@ onLiveEvent('message:read', takeReceipt('read'));
 
 // A block hides the member's photos too, so the history is read again with the rest.
 onLiveEvent('connection:changed', ({ userId }, { dispatch, getState }) => {
-  const { data: list } = conversationsList.select()(getState());
-  const chat = list && findItem(list, ({ member }) => member.id === userId);
+  const chat = selectListed(getState(), ({ member }) => member.id === userId);
   dispatch(refresh('conversations'));
   if (chat) dispatch(refresh(['conversation', chat.id], ['messages', chat.id]));
 });

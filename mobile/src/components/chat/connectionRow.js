@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MemberRow } from '../ui/index.js';
 
-/** A member with their archetype and score. Tapping opens their profile. */
-export function ConnectionRow({ member, right }) {
+/** A member with their archetype. Tapping opens their profile. */
+export function ConnectionRow({ member, showsScore, right }) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const { id, archetypeId, compatibility } = member;
   const facts = [
     archetypeId && t(`patterns:${archetypeId}.name`),
-    compatibility !== null && t('connections.score', { score: compatibility }),
+    showsScore && compatibility !== null && t('connections.score', { score: compatibility }),
   ].filter(Boolean);
   return (
     <MemberRow

@@ -14,7 +14,7 @@ export function IncomingRow({ connection: { id, member } }) {
   const pair = { connectionId: id, userId: member.id };
   return (
     <Card style={styles.card}>
-      <ConnectionRow member={member} />
+      <ConnectionRow member={member} showsScore />
       <View style={styles.buttons}>
         <Button
           compact
