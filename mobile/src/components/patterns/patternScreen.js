@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AREA_OF_PATTERN } from '#core/patterns.js';
 import { usePatternProfile } from '../../store/answers.js';
-import { Screen } from '../ui/index.js';
+import { Button, Screen } from '../ui/index.js';
 import { Caveat } from './caveat.js';
 import { usePatternColors } from './hooks/usePatternColors.js';
 import { PatternHero } from './patternHero.js';
@@ -10,7 +10,7 @@ import { Portrait } from './portrait.js';
 import { ReasonsCard } from './reasonsCard.js';
 import { ShareButton } from './shareButton.js';
 
-export function PatternScreen({ route }) {
+export function PatternScreen({ navigation, route }) {
   const { t } = useTranslation('questions-ui');
   const { patternId } = route.params;
   const { soft } = usePatternColors(patternId);
@@ -27,6 +27,12 @@ export function PatternScreen({ route }) {
       <Portrait patternId={patternId} />
       {profile?.archetypeId && <ReasonsCard patternId={patternId} profile={profile} />}
       <PatternTraits patternId={patternId} />
+      <Button
+        variant="soft"
+        icon="map-outline"
+        label={t('atlas.browse')}
+        onPress={() => navigation.navigate('Atlas', undefined, { pop: true })}
+      />
       <Caveat />
     </Screen>
   );
