@@ -28,7 +28,8 @@ function createPace(app) {
 
   function report(err) {
     // The other member may have blocked, cancelled or deleted in the meantime.
-    if (!(err instanceof Refusal && err.status < 500)) app.log.error({ err }, 'A sample failed');
+    const isExpected = closed || (err instanceof Refusal && err.status < 500);
+    if (!isExpected) app.log.error({ err }, 'A sample failed');
   }
 
   function later(work) {

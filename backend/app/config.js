@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { SetupError } from './errors.js';
 
 const urlOf = (protocol, example) => z.url({ protocol, error: `must look like ${example}` });
+const keysUrl = (usual) => urlOf(/^https?$/, usual).default(usual);
 const wholeNumber = (max) => {
   const error = `must be a whole number from 0 to ${max}`;
   return z.coerce.number({ error }).int({ error }).min(0, { error }).max(max, { error });
@@ -19,6 +20,13 @@ const settings = z.object({
   SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@host:465').optional(),
   MAIL_FROM: z.string().default('Personality Dating <no-reply@localhost>'),
   CONTACT: z.string().optional(),
+  APPLE_IOS_CLIENT_ID: z.string().optional(),
+  APPLE_WEB_CLIENT_ID: z.string().optional(),
+  GOOGLE_IOS_CLIENT_ID: z.string().optional(),
+  GOOGLE_ANDROID_CLIENT_ID: z.string().optional(),
+  GOOGLE_WEB_CLIENT_ID: z.string().optional(),
+  APPLE_KEYS_URL: keysUrl('https://appleid.apple.com/auth/keys'),
+  GOOGLE_KEYS_URL: keysUrl('https://www.googleapis.com/oauth2/v3/certs'),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],
@@ -30,6 +38,13 @@ const settings = z.object({
 });
 
 const isLoopback = (host) => /^(localhost|::1|127(\.\d+){3})$/.test(host);
+
+const clientIdsOf = (given, provider) =>
+  Object.fromEntries(
+    ['ios', 'android', 'web']
+      .map((platform) => [platform, given[`${provider}_${platform.toUpperCase()}_CLIENT_ID`]])
+      .filter(([, clientId]) => clientId),
+  );
 
 function parseSettings(env) {
   const given = Object.entries(env)
@@ -55,6 +70,8 @@ export function readConfig(env, { local = false } = {}) {
     smtpUrl: given.SMTP_URL,
     mailFrom: given.MAIL_FROM,
     contact: given.CONTACT ?? null,
+    clientIds: { apple: clientIdsOf(given, 'APPLE'), google: clientIdsOf(given, 'GOOGLE') },
+    keysUrls: { apple: given.APPLE_KEYS_URL, google: given.GOOGLE_KEYS_URL },
     logLevel: given.LOG_LEVEL ?? (local ? 'warn' : 'info'),
     authStandIn: given.AUTH_STAND_IN,
     production: given.NODE_ENV === 'production',

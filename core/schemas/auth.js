@@ -35,3 +35,10 @@ export const session = z.object({
   userId: id,
   onboarded: z.boolean(),
 });
+
+export const nonceReply = z.object({ nonce: z.string() });
+
+export const identityProof = z.object({
+  identityToken: z.string().max(8000),
+  nonce: z.string().max(200),
+});

@@ -4,6 +4,7 @@ import { SESSION_LIFETIME } from '../services/sessions.js';
 
 const KEPT_FOR = [
   ['signInCodes', 'createdAt', HOUR],
+  ['nonces', 'createdAt', HOUR],
   ['sessions', 'renewedAt', SESSION_LIFETIME],
   ['limitedActions', 'createdAt', DAY],
   ['replies', 'createdAt', 30 * DAY],

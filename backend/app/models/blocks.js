@@ -23,3 +23,10 @@ export const pageBlocks = (db, blockerId, cursor) =>
       .where('status', '!=', 'deleted'),
     { cursor, by: ['blocks.createdAt', 'blockedId'] },
   );
+
+export const findBlock = (db, block) =>
+  db
+    .selectFrom('blocks')
+    .select('createdAt')
+    .where((eb) => eb.and(block))
+    .executeTakeFirst();

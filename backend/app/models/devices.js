@@ -17,3 +17,6 @@ export async function saveDevice(db, device, max) {
     .where('pushToken', 'not in', newest)
     .execute();
 }
+
+export const findDevices = (db, userId) =>
+  db.selectFrom('devices').select(['pushToken', 'platform']).where('userId', '=', userId).execute();

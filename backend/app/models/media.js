@@ -25,3 +25,29 @@ export async function setMediaUses(db, { kind, targetId }, keys) {
     .values(keys.map((key) => ({ key, kind, targetId })))
     .execute();
 }
+
+export const setMediaOwner = (db, key, ownerId) =>
+  db.updateTable('media').set({ ownerId }).where('key', '=', key).execute();
+
+const isUnused = (eb) =>
+  eb.not(
+    eb.exists(
+      eb.selectFrom('mediaUses').select('kind').whereRef('mediaUses.key', '=', 'media.key'),
+    ),
+  );
+
+/** Takes unused photos from their owners, so that none can be attached while its files go. */
+export const disownUnusedMedia = (db, uploadedBefore) =>
+  db
+    .updateTable('media')
+    .set({ ownerId: null })
+    .where('createdAt', '<', uploadedBefore)
+    .where(isUnused)
+    .execute();
+
+export async function findAbandonedMediaKeys(db, uploadedBefore) {
+  const query = db.selectFrom('media').select('key').where('ownerId', 'is', null).where(isUnused);
+  return (await query.where('createdAt', '<', uploadedBefore).execute()).map(({ key }) => key);
+}
+
+export const deleteMedia = (db, key) => db.deleteFrom('media').where('key', '=', key).execute();

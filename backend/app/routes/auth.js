@@ -1,7 +1,15 @@
-import { codeCheck, codeRequest, refreshRequest, session } from '#core/schemas/auth.js';
+import {
+  codeCheck,
+  codeRequest,
+  identityProof,
+  nonceReply,
+  refreshRequest,
+  session,
+} from '#core/schemas/auth.js';
 import { HOUR } from '#core/time.js';
 import { route } from '../http/route.js';
 import { mailCode, signInWithCode } from '../services/emailSignIn.js';
+import { createProviderSignIn, issueNonce } from '../services/providerSignIn.js';
 import { refreshSession, signOut } from '../services/sessions.js';
 
 export default async function authRoutes(app) {
@@ -29,6 +37,33 @@ export default async function authRoutes(app) {
     },
     (ctx, { body }) => signInWithCode(ctx, body),
   );
+
+  route(
+    app,
+    'POST /auth/nonce',
+    {
+      summary: 'Get a nonce for one Apple or Google sign-in',
+      access: 'public',
+      reply: nonceReply,
+      rateLimit: { max: 100, timeWindow: HOUR },
+    },
+    issueNonce,
+  );
+
+  for (const provider of ['apple', 'google']) {
+    const signIn = createProviderSignIn(app.parts.config, provider);
+    route(
+      app,
+      `POST /auth/${provider}`,
+      {
+        summary: "Sign in with the provider's identity token",
+        access: 'public',
+        body: identityProof,
+        reply: session,
+      },
+      (ctx, { body }) => signIn(ctx, body),
+    );
+  }
 
   route(
     app,

@@ -14,7 +14,11 @@ export default async function serviceRoutes(app) {
     app,
     'GET /about',
     { summary: 'Learn who runs this community', access: 'public', reply: about },
-    ({ config }) => ({ contact: config.contact, codesInTerminal: !config.smtpUrl }),
+    ({ config }) => ({
+      contact: config.contact,
+      codesInTerminal: !config.smtpUrl,
+      signIn: config.clientIds,
+    }),
   );
 
   app.get(

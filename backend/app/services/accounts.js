@@ -4,6 +4,7 @@ import { lock } from '../models/dialect.js';
 import { keepingTotals } from '../models/postTotals.js';
 import { findUserByEmail, insertUser, updateUser } from '../models/users.js';
 import { newId } from '../secrets.js';
+import { checkNotBanned } from './bans.js';
 
 export const blankUser = ({ bank, now }) => ({
   id: newId(),
@@ -31,7 +32,10 @@ export async function createAccount(ctx, fields) {
 
 export async function accountForEmail(ctx, email) {
   await lock(ctx.db, `email:${email}`);
-  return (await findUserByEmail(ctx.db, email)) ?? createAccount(ctx, { email });
+  const known = await findUserByEmail(ctx.db, email);
+  if (known) return known;
+  await checkNotBanned(ctx, { provider: 'email', subject: email });
+  return createAccount(ctx, { email });
 }
 
 /** The one way to change a user's row, so that the ranking index and the posts' totals follow. */

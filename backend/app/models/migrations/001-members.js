@@ -1,5 +1,5 @@
 import { columnTypes } from '../dialect.js';
-import { memberKey, required } from '../schemaParts.js';
+import { memberKey, outlastingMemberKey, required } from '../schemaParts.js';
 
 export async function up(db) {
   const { id, bytes, time, flag, serialKey } = columnTypes(db);
@@ -86,9 +86,10 @@ export async function up(db) {
       .addColumn('createdAt', time, required),
     index('limitedActionsByUser', 'limitedActions', ['userId', 'kind', 'createdAt']),
 
+    // A photo has no owner while it is being stored, and as evidence after its owner's purge.
     table('media')
       .addColumn('key', id, (column) => column.primaryKey())
-      .addColumn('ownerId', id, memberKey)
+      .addColumn('ownerId', id, outlastingMemberKey)
       .addColumn('createdAt', time, required),
     index('mediaByOwner', 'media', ['ownerId']),
 

@@ -1,6 +1,6 @@
 import { UPLOADS_PER_DAY } from '#core/limits.js';
 import { badInput } from '../../errors.js';
-import { insertMedia, ownsAllMedia, setMediaUses } from '../../models/media.js';
+import { insertMedia, ownsAllMedia, setMediaOwner, setMediaUses } from '../../models/media.js';
 import { writePhoto } from '../../models/photoFiles.js';
 import { newId } from '../../secrets.js';
 import { spendDailyAllowance } from '../dailyLimit.js';
@@ -8,9 +8,12 @@ import { convertPhoto } from './convert.js';
 import { photoUrl } from './links.js';
 
 /** Converts an upload and writes its files, which is too slow for a transaction. Returns the key. */
-export async function storePhoto({ config }, bytes) {
+export async function storePhoto({ db, config, now }, bytes) {
+  const images = await convertPhoto(bytes);
   const key = newId();
-  await writePhoto(config.photoDir, key, await convertPhoto(bytes));
+  // The row comes first, so that a crash or a refusal leaves no file that clean-up cannot find.
+  await insertMedia(db, { key, ownerId: null, createdAt: now });
+  await writePhoto(config.photoDir, key, images);
   return key;
 }
 
@@ -23,7 +26,7 @@ export async function recordPhoto(ctx, key) {
       message: `You can upload ${UPLOADS_PER_DAY} photos a day.`,
     });
   }
-  await insertMedia(ctx.db, { key, ownerId: ctx.viewer.id, createdAt: ctx.now });
+  await setMediaOwner(ctx.db, key, ctx.viewer.id);
   return { key, url: photoUrl(ctx, key) };
 }
 

@@ -2,12 +2,14 @@ import { findMedia, findMediaUses } from '../../models/media.js';
 import { canSeeMessagePhoto } from './conversations.js';
 import { findVisibleUser } from './members.js';
 import { findVisiblePost } from './posts.js';
+import { canSeeEvidence } from './reports.js';
 
 /** For each kind of place where a photo can be used, whether the viewer may see that place. */
 const CAN_SEE_USE = {
   profile: findVisibleUser,
   message: canSeeMessagePhoto,
   post: findVisiblePost,
+  evidence: canSeeEvidence,
 };
 
 export async function canSeePhoto(ctx, key) {

@@ -1,0 +1,1 @@
+export { purgeDeletedAccounts as default } from '../services/safety/deletion.js';
