@@ -78,6 +78,8 @@ export async function openPhone(
     },
     /** Starts the app again with no server to reach, as a phone does in airplane mode. */
     async restartOffline() {
+      // Chromium takes a page served this way for a public one, which must ask to reach loopback.
+      await context.grantPermissions(['local-network-access']);
       await context.route(`${cable.address}/app/**`, async (route) => {
         const url = route.request().url().replace(cable.address, address);
         const response = await fetch(url);
