@@ -29,12 +29,12 @@ export const TABS = [
   { name: 'Games', icon: 'dice', ...games.tab },
   { name: 'Feed', icon: 'flower', ...feed.tab },
   { name: 'Chats', icon: 'chatbubbles', ...chat.tab },
-].filter((tab) => tab.component);
+].map((tab) => ({ component: () => null, ...tab }));
 
-export const STACK_SCREENS = FEATURES.flatMap((feature) => Object.entries(feature.screens ?? {}));
+export const STACK_SCREENS = Object.assign({}, ...FEATURES.map((feature) => feature.screens));
 
 /** Components that stay mounted for as long as an onboarded member is signed in. */
 export const LISTENERS = FEATURES.map((feature) => feature.SignedIn).filter(Boolean);
 
-export const { Suspended } = safety;
+export const { Suspended = () => null } = safety;
 export const { useUnseenCount = () => 0 } = notifications;

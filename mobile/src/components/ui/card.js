@@ -3,13 +3,13 @@ import { makeStyles, radius, space } from '../../context/theme.js';
 import { Text } from './text.js';
 import { Touchable } from './touchable.js';
 
-export function Card({ title, tinted, onPress, style, children, ...props }) {
+export function Card({ title, tinted, roomy, onPress, style, children, ...props }) {
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
   return (
     <Container
       {...(onPress && { onPress })}
-      style={[styles.card, tinted ? styles.tinted : styles.raised, style]}
+      style={[styles.card, tinted ? styles.tinted : styles.raised, roomy && styles.roomy, style]}
       {...props}
     >
       {title && (
@@ -24,6 +24,7 @@ export function Card({ title, tinted, onPress, style, children, ...props }) {
 
 const useStyles = makeStyles(({ colors, shadow }) => ({
   card: { gap: space.md, padding: space.lg, borderRadius: radius.large },
+  roomy: { gap: space.gutter },
   raised: { backgroundColor: colors.card, ...shadow },
   tinted: { backgroundColor: colors.tint },
 }));

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { space, useTheme } from '../../context/theme.js';
@@ -10,15 +10,14 @@ import { QueryState } from './queryState.js';
 const idOf = (item) => item.id;
 
 /**
- * The pages of an infinite query as one list, with pull to refresh and the next page on nearing
- * the end. `items` replaces the query's own, for a list with waiting writes laid over it.
+ * What `usePagedList` gives as one list, with pull to refresh and the next page on nearing
+ * the end. `items` replaces the query's own.
  */
-export function PagedList({ query, items, header, empty, contentStyle, ...props }) {
+export function PagedList({ query, items = query.items, header, empty, contentStyle, ...props }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [refreshing, setRefreshing] = useState(false);
-  const { data, hasNextPage, isFetching, isError, fetchNextPage, refetch } = query;
-  const rows = useMemo(() => items ?? data?.pages.flatMap((page) => page.items), [items, data]);
+  const { hasNextPage, isFetching, isError, fetchNextPage, refetch } = query;
 
   async function refresh() {
     setRefreshing(true);
@@ -34,7 +33,7 @@ export function PagedList({ query, items, header, empty, contentStyle, ...props 
 
   return (
     <FlashList
-      data={rows ?? []}
+      data={items}
       keyExtractor={idOf}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}

@@ -1,7 +1,6 @@
+import { isGone } from '../../store/index.js';
 import { ErrorState } from './errorState.js';
 import { LoadingState } from './loadingState.js';
-
-const REFUSALS = [403, 404];
 
 /**
  * Calls `children` with a query's data, or shows why there is none. Saved data outlasts a failed
@@ -9,7 +8,7 @@ const REFUSALS = [403, 404];
  */
 export function QueryState({ query, children }) {
   const { data, error, isFetching, refetch } = query;
-  if (REFUSALS.includes(error?.status)) return <ErrorState error={error} />;
+  if (isGone(error)) return <ErrorState error={error} />;
   if (data !== undefined) return children(data);
   if (error && !isFetching) return <ErrorState error={error} onRetry={refetch} />;
   return <LoadingState />;

@@ -13,8 +13,10 @@ export function useForm(schema, initialValues) {
 
   const set = (name, value) => setValues((current) => ({ ...current, [name]: value }));
 
+  const issueOf = (name) => result.error?.issues.find(({ path }) => path[0] === name);
+
   function errorOf(name) {
-    const issue = attempted && result.error?.issues.find(({ path }) => path[0] === name);
+    const issue = attempted && issueOf(name);
     return issue ? describeIssue(issue) : undefined;
   }
 
@@ -36,6 +38,12 @@ export function useForm(schema, initialValues) {
       error: errorOf(name),
       onChange: (value) => set(name, value),
     }),
+    /** Whether the named fields are valid, for a form in steps. If not, the errors show. */
+    check(names) {
+      const hasIssues = names.some(issueOf);
+      setAttempted(hasIssues);
+      return !hasIssues;
+    },
     /** A press handler that calls `onValid` with the cleaned values, or shows the errors. */
     submit: (onValid) => () => {
       setAttempted(!result.success);

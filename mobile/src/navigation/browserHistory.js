@@ -1,0 +1,2 @@
+/** A phone has no browser history to keep in step. */
+export const browserHistory = undefined;
