@@ -4,8 +4,8 @@ import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/70
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardProvider } from './src/components/ui/keyboard.js';
 import { fonts } from './src/context/theme.js';
 import { AppFrame } from './src/navigation/appFrame.js';
 import { RootNavigation } from './src/navigation/rootNavigation.js';

@@ -29,7 +29,7 @@ export const TABS = [
   { name: 'Games', icon: 'dice', ...games.tab },
   { name: 'Feed', icon: 'flower', ...feed.tab },
   { name: 'Chats', icon: 'chatbubbles', ...chat.tab },
-].map((tab) => ({ component: () => null, ...tab }));
+];
 
 export const STACK_SCREENS = Object.assign({}, ...FEATURES.map((feature) => feature.screens));
 
@@ -37,4 +37,4 @@ export const STACK_SCREENS = Object.assign({}, ...FEATURES.map((feature) => feat
 export const LISTENERS = FEATURES.map((feature) => feature.SignedIn).filter(Boolean);
 
 export const { Suspended = () => null } = safety;
-export const { useUnseenCount = () => 0 } = notifications;
+export const { useUnseenCount } = notifications;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge, Icon, Text, Touchable } from '../components/ui/index.js';
 
 const useNoBadge = () => 0;
@@ -16,14 +16,11 @@ export function TabButton({ name, icon, useBadge = useNoBadge, selected, onPress
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Icon
-          name={selected ? icon : `${icon}-outline`}
-          size={25}
-          tone={selected ? 'accent' : 'muted'}
-        />
-        <Badge count={count} style={styles.badge} />
-      </View>
+      <Icon
+        name={selected ? icon : `${icon}-outline`}
+        size={25}
+        tone={selected ? 'accent' : 'muted'}
+      />
       <Text
         variant="caption"
         weight="semibold"
@@ -32,11 +29,12 @@ export function TabButton({ name, icon, useBadge = useNoBadge, selected, onPress
       >
         {label}
       </Text>
+      <Badge count={count} style={styles.badge} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 1 },
-  badge: { position: 'absolute', top: -5, left: 17 },
+  badge: { position: 'absolute', top: 3, left: '54%' },
 });

@@ -1,42 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ageAt } from '#core/age.js';
-import { ANSWERS_FOR_ARCHETYPE } from '#core/limits.js';
 import { cleanText } from '#core/schemas/common.js';
-import { space } from '../../context/theme.js';
+import { ProfileView } from '../profile/profileView.js';
 import { joinDate } from '../profileForm/utils/profileSchemas.js';
-import { Avatar, Card, Chip, Labelled, Text } from '../ui/index.js';
+import { Labelled } from '../ui/index.js';
 
-export function ProfilePreview({ values, photoUrl, now }) {
+const BEFORE_ANY_ANSWER = { archetypeId: null, formingCount: 0, patterns: [], distanceBand: null };
+
+export function ProfilePreview({ values, photos, now }) {
   const { t } = useTranslation('onboarding');
-  const displayName = cleanText(values.displayName);
-  const bio = cleanText(values.bio);
+  const profile = {
+    ...BEFORE_ANY_ANSWER,
+    displayName: cleanText(values.displayName),
+    age: ageAt(joinDate(values.birthDate), now),
+    gender: values.gender,
+    intent: values.intent,
+    bio: cleanText(values.bio),
+    photoUrls: photos.map(({ url }) => url),
+  };
   return (
     <Labelled label={t('profile.preview')}>
-      <Card>
-        <View style={styles.top}>
-          <Avatar member={{ displayName, photoUrl }} size={72} />
-          <View style={styles.words}>
-            <Text variant="heading">
-              {`${displayName} `}
-              <Text tone="muted" style={styles.age}>
-                {ageAt(joinDate(values.birthDate), now)}
-              </Text>
-            </Text>
-            <Chip icon="search" label={t(`profile.intents.${values.intent}`)} />
-          </View>
-        </View>
-        {Boolean(bio) && <Text>{bio}</Text>}
-        <Text variant="caption">
-          {t('profile.patternToCome', { count: ANSWERS_FOR_ARCHETYPE })}
-        </Text>
-      </Card>
+      <ProfileView preview profile={profile} />
     </Labelled>
   );
 }
-
-const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1, gap: space.xs },
-  age: { fontSize: 20 },
-});

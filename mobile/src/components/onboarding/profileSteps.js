@@ -53,7 +53,7 @@ export function ProfileSteps({ step, goTo }) {
         <PhotosField uploads={uploads} />
         <BioField form={form} />
       </Card>
-      <ProfilePreview values={form.values} photoUrl={uploads.uploaded[0]?.url} now={now} />
+      <ProfilePreview values={form.values} photos={uploads.uploaded} now={now} />
     </StepScreen>
   );
 }
