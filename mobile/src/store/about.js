@@ -1,10 +1,7 @@
-import * as z from 'zod';
+import { about } from '#core/schemas/service.js';
 import { defineQuery } from './api.js';
 import { useQuery } from './queries.js';
 
-const aboutQuery = defineQuery('about', {
-  url: () => '/about',
-  schema: z.object({ contact: z.string().nullable(), codesInTerminal: z.boolean() }),
-});
+const aboutQuery = defineQuery('about', { url: () => '/about', schema: about });
 
 export const useAbout = () => useQuery(aboutQuery);

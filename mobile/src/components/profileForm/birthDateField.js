@@ -40,7 +40,6 @@ export function BirthDateField({ value, error, onChange, now }) {
               value={value[part.name]}
               invalid={Boolean(error)}
               inputMode="numeric"
-              autoComplete={`birthdate-${part.name}`}
               maxLength={part.digits}
               onChangeText={(text) => type(part, text)}
               inputStyle={styles.input}
