@@ -18,5 +18,6 @@ export function routeOf({ kind, target }) {
 
 /** Whether `route` already shows what a notification would tell. */
 export const isShownBy = (route, { kind, target }) =>
+  (kind !== 'test' && route?.name === 'Notifications') ||
   (kind === 'message' && route?.params?.conversationId === target.id) ||
   (target?.type === 'game' && route?.name === 'Game' && route.params.gameId === target.id);
