@@ -46,6 +46,10 @@ export const sessionOf = (userId, token = 'token') => ({
   onboarded: true,
 });
 
+const ACCOUNT = 'GET /users/me';
+
+const replyOf = (answer, request) => (typeof answer === 'function' ? answer(request) : answer);
+
 function findRoute(routes, line) {
   for (const [pattern, answer] of Object.entries(routes)) {
     const match = line.match(`^${pattern.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
@@ -61,22 +65,25 @@ function findRoute(routes, line) {
 export function fakeServer(routes) {
   const server = { routes: { ...routes }, isDown: false, requests: [], sockets: [], frames: [] };
   server.routes['GET /health'] ??= {};
-  server.routes['GET /users/me'] ??= accountOf();
+  server.routes[ACCOUNT] ??= accountOf();
   server.routes['GET /users/:id'] ??= ({ params }) => profileOf(params.id);
   server.routes['GET /preferences'] ??= DEFAULT_PREFERENCES;
+
+  // The member's id is `me`, so their account and their profile share one address here.
+  async function ownSelf(request) {
+    const profile = await replyOf(server.routes['GET /users/:id'], { params: { id: 'me' } });
+    return { ...profile, ...(await replyOf(server.routes[ACCOUNT], request)) };
+  }
 
   http.defaults.adapter = async ({ method, url, params: query = {}, data, headers }) => {
     if (server.isDown) throw new Error('Network Error');
     const line = `${method.toUpperCase()} ${url}`;
-    const isAccount = line === 'GET /users/me';
-    const { answer, params } = findRoute(
-      isAccount ? { [line]: server.routes[line] } : server.routes,
-      line,
-    );
+    const { answer, params } =
+      line === ACCOUNT ? { answer: ownSelf } : findRoute(server.routes, line);
     const body = typeof data === 'string' ? JSON.parse(data) : data;
     const request = { line, params, query, body, headers };
     server.requests.push(request);
-    const reply = typeof answer === 'function' ? await answer(request) : answer;
+    const reply = await replyOf(answer, request);
     return {
       status: reply?.error ? reply.status : 200,
       data: JSON.stringify(reply ?? {}),

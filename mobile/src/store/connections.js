@@ -19,7 +19,13 @@ const NO_RELATION = { state: 'none', connectionId: null, conversationId: null };
 
 const target = ({ userId }) => `member:${userId}`;
 const isWith = (userId) => (item) => item.member.id === userId;
-const refreshes = ({ userId }) => ['connections', 'conversations', 'games', ['profile', userId]];
+const queriesAbout = (userId) => [
+  'connections',
+  ['profile', userId],
+  ['sharedAnswers', userId],
+  ['memberPosts', userId],
+];
+const refreshes = ({ userId }) => [...queriesAbout(userId), 'conversations', 'games'];
 
 const changeRelation = (change) => (profile, payload, context) => {
   if (profile.id === payload.userId) change(profile.relation, context);
@@ -76,9 +82,9 @@ export const removeConnection = defineWrite('removeConnection', {
   target,
   request: ({ connectionId }) => ({ method: 'DELETE', url: `/connections/${connectionId}` }),
   changes: endOfConnection,
-  refreshes: (payload) => [...refreshes(payload), 'sharedAnswers'],
+  refreshes,
 });
 
 onLiveEvent('connection:changed', ({ userId }, { dispatch }) =>
-  dispatch(refresh('connections', ['profile', userId])),
+  dispatch(refresh(...queriesAbout(userId))),
 );

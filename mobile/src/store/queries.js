@@ -25,23 +25,25 @@ function overlay(data, writes, name, arg) {
 export const selectShown = (state, query, arg) =>
   overlay(query.select(arg)(state).data, selectWritesOver(state, query.name), query.name, arg);
 
+/** Callers write `{ state }` inline, so an argument is the same when its text is. */
+function useSteady(arg) {
+  const text = JSON.stringify(arg);
+  return useMemo(() => text && JSON.parse(text), [text]);
+}
+
 function useOverlay({ name }, arg, data) {
   const writes = useSelector((state) => selectWritesOver(state, name), shallowEqual);
-  // Callers write `{ state }` inline, so an argument is the same when its text is.
-  const argText = JSON.stringify(arg);
-  return useMemo(
-    () => overlay(data, writes, name, argText && JSON.parse(argText)),
-    [data, writes, name, argText],
-  );
+  const steadyArg = useSteady(arg);
+  return useMemo(() => overlay(data, writes, name, steadyArg), [data, writes, name, steadyArg]);
 }
 
-/** Reads a query that something else keeps fresh, and starts no request. */
+/** Reads a query or a paged list that something else keeps fresh, and starts no request. */
 export function useCached(query, arg) {
-  const { data } = query.useQueryState(arg, { selectFromResult: onlyData });
+  const steadyArg = useSteady(arg);
+  const select = useMemo(() => query.select(steadyArg), [query, steadyArg]);
+  const data = useSelector((state) => select(state).data);
   return useOverlay(query, arg, data);
 }
-
-const onlyData = ({ currentData }) => ({ data: currentData });
 
 function useShown(query, arg, result) {
   const { currentData, error, isUninitialized, refetch } = result;
