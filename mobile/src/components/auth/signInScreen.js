@@ -6,6 +6,7 @@ import { describeError } from '../../i18n/index.js';
 import { usePreferences, useRequestCode } from '../../store/index.js';
 import { Button, ErrorText, Screen, Text, TextField, useForm } from '../ui/index.js';
 import { AppMark } from './appMark.js';
+import { ProviderButtons } from './providerButtons.js';
 
 export function SignInScreen({ navigation }) {
   const { t, i18n } = useTranslation('auth');
@@ -55,6 +56,7 @@ export function SignInScreen({ navigation }) {
         />
         <ErrorText>{error && describeError(error)}</ErrorText>
         <Button label={t('sendCode')} busy={isLoading} onPress={sendCode} />
+        <ProviderButtons />
       </View>
       <View>
         <Text variant="secondary" center>
