@@ -140,6 +140,8 @@ test('a round can be kept private, taken to the chat, and followed by a nudge', 
   await b.sees('Nudged today');
   await b.shot('games-ran-out');
   expect((await ana.all('/notifications')).map(({ kind }) => kind)).toContain('gameNudge');
+  await ana.answer(10);
+  await b.sees('1 round left');
 });
 
 test('Ask: bank questions may be skipped, and a custom one gets a written answer', async () => {
@@ -188,4 +190,27 @@ test('a block in mid-round takes the round off the screen', async () => {
   await a.sees('This content is no longer available.');
   await a.tap('Back');
   await a.sees('How well do you know them?');
+});
+
+test('with "Always reveal" on, the next round comes back ready to turn', async () => {
+  const { ana, ben } = await twoPlayers();
+  await playRound(ana, ben, 1);
+  const b = await openGames(ben);
+  await tapLike(b, /Reveal the round/);
+  await b.page.getByRole('switch', { name: /Always reveal/ }).click();
+  await expect.poll(async () => (await ben.get('/preferences')).alwaysReveal).toBe(true);
+
+  const a = await stage.open({ member: ana });
+  await a.tap('Chats', 'tab');
+  await tapLike(a, /^Ben/);
+  await tapLike(a, /^Start game$/);
+  await a.tap('Start guessing');
+  await choose(a, [0, 0, 0, 0, 0]);
+  await a.tap('Lock in guesses');
+  await a.sees('5/5');
+  await a.tap('Turn the cards over');
+  await expectAccessible(a, 'face-down');
+  await a.tap('Show all');
+  await a.role('button', 'Play again').waitFor();
+  expect(await a.text('Spot on').count()).toBe(5);
 });

@@ -1,4 +1,5 @@
 import { game, pairRecord } from '#core/schemas/games.js';
+import { SECOND } from '#core/time.js';
 import { defineAction } from './actions';
 import { api, definePagedList, defineQuery, refresh } from './api';
 import { blockMember } from './blocks';
@@ -6,7 +7,7 @@ import { isGone } from './failure';
 import { onLiveConnect, onLiveEvent } from './live';
 import { alsoChanges, defineWrite } from './outbox/writeKinds';
 import { findItem, removeItems } from './pages';
-import { usePagedList, useQuery } from './queries';
+import { useCached, usePagedList, useQuery } from './queries';
 import { saveValue, useSavedValue } from './savedValues';
 
 const gamesList = definePagedList('games', {
@@ -25,15 +26,20 @@ export const useGames = (filter) => usePagedList(gamesList, filter);
 
 export const useGuessRecord = (userId) => useQuery(recordQuery, userId, { skip: !userId });
 
+/** No event tells of another member's answers, so after a nudge the record is polled. */
+export const useNewAnswersWatch = (userId, isWaiting) =>
+  useQuery(recordQuery, userId, { skip: !isWaiting, pollingInterval: 5 * SECOND });
+
 /** Falls back on the game's row in the lists, so that a game never opened before opens offline. */
 export function useGame(id) {
   const query = useQuery(gameQuery, id);
-  const fromCache = { skip: Boolean(query.data), refetchOnMountOrArgChange: false };
   const listed = [
-    ...usePagedList(gamesList, { turn: 'yours' }, fromCache).items,
-    ...usePagedList(gamesList, { turn: 'theirs' }, fromCache).items,
-    ...usePagedList(gamesList, { turn: 'finished' }, fromCache).items,
-  ].find((item) => item.id === id);
+    useCached(gamesList, { turn: 'yours' }),
+    useCached(gamesList, { turn: 'theirs' }),
+    useCached(gamesList, { turn: 'finished' }),
+  ]
+    .map((list) => list && findItem(list, (item) => item.id === id))
+    .find(Boolean);
   return { ...query, data: query.data ?? (isGone(query.error) ? undefined : listed) };
 }
 

@@ -8,6 +8,7 @@ import { ButtonPair } from './buttonPair.js';
 import { CardSteps } from './cardSteps.js';
 import { GameFrame } from './gameFrame.js';
 import { useGameTexts } from './hooks/useGameTexts.js';
+import { PlayerRow } from './playerRow.js';
 
 export function AskPlay({ game }) {
   const { t } = useGameTexts(game);
@@ -32,6 +33,7 @@ export function AskPlay({ game }) {
   );
   return (
     <GameFrame game={game} right={null} footer={footer}>
+      <PlayerRow game={game} />
       <Card>
         <Text variant="question">{game.customQuestion}</Text>
         <TextField

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { haptic } from '../../device/haptics';
 import { Button } from '../ui/index.js';
 import { Dealt } from './dealt.js';
@@ -35,9 +36,11 @@ export function CardTurning({ game, onDone }) {
       footer={<Button {...move} />}
     >
       <StepBar step={step} tones={looks.map(({ tone }, place) => place < turnedCount && tone)} />
-      <Dealt key={step}>
+      <Dealt key={step} style={styles.table}>
         <FlipCard game={game} mark={game.marks[step]} isTurned={isTurned} onTurn={turn} />
       </Dealt>
     </GameFrame>
   );
 }
+
+const styles = StyleSheet.create({ table: { flexGrow: 1 } });

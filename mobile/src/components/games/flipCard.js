@@ -44,7 +44,7 @@ export function FlipCard({ game, mark, isTurned, onTurn }) {
   const face = useSide(turned, 1);
 
   return (
-    <View aria-live="polite">
+    <View aria-live="polite" style={styles.card}>
       <Animated.View
         aria-hidden={!isTurned}
         style={[styles.side, styles.face, { borderColor: theme.colors[tone] }, face]}
@@ -99,7 +99,8 @@ const useStyles = makeStyles(({ colors, shadow }) => ({
     borderRadius: radius.chip,
     ...shadow,
   },
-  face: { minHeight: 480, overflow: 'hidden', backgroundColor: colors.card },
+  card: { flexGrow: 1 },
+  face: { flexGrow: 1, overflow: 'hidden', backgroundColor: colors.card },
   back: { flex: 1 },
   behind: { pointerEvents: 'none' },
   centered: { alignItems: 'center' },

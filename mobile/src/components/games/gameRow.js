@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { makeStyles, radius, space } from '../../context/theme.js';
-import { Avatar, Card, Icon, Text } from '../ui/index.js';
+import { Card, Icon, Text } from '../ui/index.js';
 import { useGameTexts } from './hooks/useGameTexts.js';
+import { PlayerAvatar } from './playerAvatar.js';
 import { MODE_ICONS } from './utils/modes.js';
 import { scoreText } from './utils/score.js';
 
@@ -18,7 +19,7 @@ export function GameRow({ game }) {
       style={styles.row}
     >
       <View>
-        <Avatar member={game.member} size={52} />
+        <PlayerAvatar member={game.member} />
         <View style={styles.mode}>
           <Icon name={MODE_ICONS[game.mode]} size={12} tone="onAccent" />
         </View>

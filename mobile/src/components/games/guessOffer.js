@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { showError } from '../../context/toasts.js';
-import { useNudge } from '../../store/games.js';
+import { useNewAnswersWatch, useNudge } from '../../store/games.js';
 import { Button, Text } from '../ui/index.js';
 import { useStartGuess } from './hooks/useStartGuess.js';
 
@@ -11,6 +11,7 @@ export function GuessOffer({ record, move }) {
   const name = member.displayName;
   const [start, isStarting] = useStartGuess(member.id, move);
   const [nudge, { isLoading: isNudging }] = useNudge();
+  useNewAnswersWatch(member.id, nudged && yours.roundsLeft === 0);
 
   if (yours.openGameId || yours.roundsLeft > 0) {
     const label = t(yours.openGameId ? 'offer.continue' : 'offer.start');

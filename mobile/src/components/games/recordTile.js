@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../context/theme.js';
-import { Avatar, Card, Text } from '../ui/index.js';
+import { Card, Text } from '../ui/index.js';
+import { PlayerAvatar } from './playerAvatar.js';
 import { scoreText } from './utils/score.js';
 
 /** How well one `guesser` has done so far. */
@@ -15,7 +16,7 @@ export function RecordTile({ guesser, title, record }) {
   ];
   return (
     <Card tinted style={styles.tile}>
-      <Avatar member={guesser} size={52} />
+      <PlayerAvatar member={guesser} />
       <Text variant="label" center numberOfLines={1}>
         {title}
       </Text>

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../context/theme.js';
 import { useOwnMember } from '../../store/index.js';
-import { Avatar, Card, Text } from '../ui/index.js';
+import { Card, Text } from '../ui/index.js';
 import { Confetti } from './confetti.js';
 import { useGameTexts } from './hooks/useGameTexts.js';
+import { PlayerAvatar } from './playerAvatar.js';
 import { ScoreRing } from './scoreRing.js';
 import { isStarter } from './utils/stage.js';
 
@@ -18,9 +19,9 @@ export function ScoreCard({ game }) {
   return (
     <Card tinted style={styles.card}>
       <View style={styles.players}>
-        <Avatar member={guesser} size={52} />
+        <PlayerAvatar member={guesser} />
         <ScoreRing correctCount={game.correctCount} />
-        <Avatar member={guessed} size={52} />
+        <PlayerAvatar member={guessed} />
         {game.correctCount >= WORTH_CONFETTI && <Confetti delay={700} />}
       </View>
       <View style={styles.words}>
