@@ -8,15 +8,20 @@ import { contextOf } from './app/services/context.js';
 export const localOption = () =>
   new Option('--local', 'use the data of "local" instead of "serve"');
 
-/** Runs a command's `work` on an existing database, also beside a running server. */
-export async function withContext({ local }, work) {
+/** The config of a command that needs a database to be there already. */
+export function existingConfig({ local }) {
   const config = readConfig(process.env, { local });
   if (!config.databaseUrl && !existsSync(config.sqliteFile)) {
     throw new SetupError(
       `There is no database in ${config.dataDir}. Set DATA_DIR or DATABASE_URL as for the server, or add --local.`,
     );
   }
-  const parts = await openParts(config);
+  return config;
+}
+
+/** Runs a command's `work` on an existing database, also beside a running server. */
+export async function withContext(options, work) {
+  const parts = await openParts(existingConfig(options));
   try {
     return await work(contextOf(parts));
   } finally {

@@ -5,8 +5,11 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { MINUTE } from '#core/time.js';
 import { replyNotFound, replyWithError } from './http/errorReplies.js';
 import { addGuards } from './http/guards.js';
+import { loggingOptions } from './http/logging.js';
+import { closeConnectionsOnShutdown } from './http/shutdown.js';
 import { requireSignIn } from './http/signIn.js';
 import { serveWebApp } from './http/webApp.js';
 import { importAll } from './importAll.js';
@@ -17,15 +20,14 @@ import { rescoreIfBankChanged } from './services/rescoring.js';
 import { allowUpgrades } from './socket/acceptSockets.js';
 
 const BODY_MAX_BYTES = 64 * 1024;
+/** Long enough for the largest photo to arrive over a slow line. */
+const REQUEST_TIMEOUT = 2 * MINUTE;
 
 const openapi = {
   info: { title: 'Personality Dating', version: '1' },
   components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
   security: [{ bearer: [] }],
 };
-
-/** Only the route's pattern is logged: a real path can hold a signature or name a question. */
-const serializers = { req: ({ method, routeOptions }) => ({ method, route: routeOptions.url }) };
 
 /** Many clients send the JSON content type with every request, also those that have no body. */
 function acceptEmptyJson(app) {
@@ -35,16 +37,20 @@ function acceptEmptyJson(app) {
   );
 }
 
-/** Builds the server without listening. Tests pass their own `clock` or `bank` in `overrides`. */
-export async function createApp(config, overrides) {
+/** Builds the server without listening. Tests pass their own `clock`, `bank` or `logStream`. */
+export async function createApp(config, { logStream, ...overrides } = {}) {
   const app = Fastify({
     bodyLimit: BODY_MAX_BYTES,
-    logger: { level: config.logLevel, serializers },
+    requestTimeout: REQUEST_TIMEOUT,
+    handlerTimeout: REQUEST_TIMEOUT,
+    trustProxy: config.trustProxy,
+    ...loggingOptions(config, logStream),
     frameworkErrors: replyWithError,
   });
   const parts = await openParts(config, { log: app.log, ...overrides });
   app.decorate('parts', parts);
   app.addHook('onClose', parts.close);
+  closeConnectionsOnShutdown(app);
   await rescoreIfBankChanged(contextOf(parts));
   parts.ranking = await openRanking(parts);
 

@@ -11,7 +11,7 @@ export async function openParts(
   { log = console, clock = Date.now, bank = shippedBank } = {},
 ) {
   const db = await openDatabase(config);
-  const changeLog = createChangeLog({ db, log });
+  const changeLog = createChangeLog({ config, db, log });
   return {
     config,
     log,

@@ -17,7 +17,7 @@ export function scheduleJobs(app) {
   let timer;
   let running;
   const run = () => {
-    running = runJobs(app.parts).catch((err) => app.log.error({ err }, err.message));
+    running = runJobs(app.parts).catch((err) => app.log.error({ err }, 'Clean-up failed'));
   };
   app.addHook('onListen', async () => {
     timer = setInterval(run, HOUR);

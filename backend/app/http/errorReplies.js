@@ -1,7 +1,9 @@
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { badInput, notFound, Refusal } from '../errors.js';
+import { badInput, notFound, Refusal, unavailable } from '../errors.js';
+import { outageOf } from '../models/outages.js';
 
 const CODE_BY_STATUS = { 404: 'notFound', 413: 'tooLarge', 415: 'wrongContentType' };
+const TIMED_OUT = { code: 'timedOut', message: 'The request took too long.' };
 
 function explainInvalidInput({ validation: [issue], validationContext }) {
   const field = issue.instancePath.slice(1) || validationContext;
@@ -19,7 +21,9 @@ export function toRefusal(error, log) {
   if (status >= 400 && status < 500) {
     return new Refusal(status, CODE_BY_STATUS[status] ?? 'invalidInput', error.message);
   }
-  log.error({ err: error }, 'Request failed');
+  const outage = error.code === 'FST_ERR_HANDLER_TIMEOUT' ? TIMED_OUT : outageOf(error);
+  log.error({ err: error }, outage?.message ?? 'Request failed');
+  if (outage) return unavailable(outage.code, outage.message);
   return new Refusal(500, 'serverError', 'Something went wrong, try again.');
 }
 

@@ -1,9 +1,5 @@
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
-import { MINUTE } from '#core/time.js';
-import { overLimit } from '../errors.js';
-
-const REQUESTS_PER_MINUTE = 600;
+import { addRateLimits } from './rateLimits.js';
 
 const contentSecurityPolicy = {
   useDefaults: false,
@@ -27,12 +23,5 @@ export async function addGuards(app) {
     reply.header('cache-control', 'no-store');
   });
 
-  if (app.parts.config.authStandIn) return;
-  await app.register(rateLimit, {
-    max: REQUESTS_PER_MINUTE,
-    timeWindow: MINUTE,
-    keyGenerator: ({ viewer, ip, routeOptions }) =>
-      viewer && routeOptions.config.access !== 'public' ? viewer.id : ip,
-    errorResponseBuilder: () => overLimit('rateLimited', 'Too many requests. Wait a moment.'),
-  });
+  if (!app.parts.config.authStandIn) await addRateLimits(app);
 }

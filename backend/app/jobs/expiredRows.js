@@ -1,5 +1,6 @@
 import { DAY, HOUR } from '#core/time.js';
 import { deleteRowsBefore } from '../models/expiry.js';
+import { CHANGES_KEPT_FOR } from '../services/changeLog.js';
 import { SESSION_LIFETIME } from '../services/sessions.js';
 
 const KEPT_FOR = [
@@ -8,7 +9,8 @@ const KEPT_FOR = [
   ['sessions', 'renewedAt', SESSION_LIFETIME],
   ['limitedActions', 'createdAt', DAY],
   ['replies', 'createdAt', 30 * DAY],
-  ['changes', 'createdAt', DAY],
+  ['requestCounts', 'startedAt', HOUR],
+  ['changes', 'createdAt', CHANGES_KEPT_FOR],
 ];
 
 export default async function deleteExpiredRows({ db, now }) {

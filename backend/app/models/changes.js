@@ -1,4 +1,5 @@
 import { lock } from './dialect.js';
+import { announceChanges } from './otherServers.js';
 
 export const CHANGES_PER_READ = 1000;
 
@@ -6,8 +7,9 @@ export const CHANGES_PER_READ = 1000;
  * Must be a transaction's last step. The lock is held from here to the commit, so that changes
  * become visible in id order and a follower can never step over one.
  */
-export async function appendChanges(db, changes, createdAt) {
+export async function appendChanges(db, changes, { createdAt, origin }) {
   if (changes.length === 0) return;
+  await announceChanges(db, origin);
   await lock(db, 'changes');
   for (let from = 0; from < changes.length; from += CHANGES_PER_READ) {
     const rows = changes

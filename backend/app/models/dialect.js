@@ -12,6 +12,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
+import { SECOND } from '#core/time.js';
 
 /*
  * All that differs between SQLite and PostgreSQL. To keep it small, both store a flag as the
@@ -26,13 +27,21 @@ function openSqlite(file) {
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
   const statements = new LRUCache({ max: 1000, memoMethod: (text) => database.prepare(text) });
-  return { prepare: (text) => statements.memo(text), close: () => database.close() };
+  return {
+    prepare: (text) => statements.memo(text),
+    close: () => database.close(),
+    // Kysely learns from this that SQLite rolled back by itself, as it does on a full disk.
+    get inTransaction() {
+      return database.inTransaction;
+    },
+  };
 }
 
 /** Takes the write lock at once: a reader cannot become a writer after another process wrote. */
 class WriterDriver extends SqliteDriver {
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  async beginTransaction(connection, { accessMode }) {
+    const begin = accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
   }
 }
 
@@ -51,10 +60,19 @@ function sqliteDialect(file) {
   });
 }
 
+export const postgresOptions = (connectionString) => ({
+  connectionString,
+  connectionTimeoutMillis: 10 * SECOND,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND,
+  // A server that freezes or is cut off inside a transaction must not hold its locks on the others.
+  idle_in_transaction_session_timeout: 20 * SECOND,
+});
+
 function postgresDialect(connectionString) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ ...postgresOptions(connectionString), types });
   // A lost connection also fails the query that next needs it, which is where it is reported.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));

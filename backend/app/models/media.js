@@ -51,3 +51,12 @@ export async function findAbandonedMediaKeys(db, uploadedBefore) {
 }
 
 export const deleteMedia = (db, key) => db.deleteFrom('media').where('key', '=', key).execute();
+
+/** The photos whose files are whole and still wanted. */
+export async function findStoredMediaKeys(db) {
+  const query = db
+    .selectFrom('media')
+    .select('key')
+    .where((eb) => eb.or([eb('ownerId', 'is not', null), eb.not(isUnused(eb))]));
+  return (await query.execute()).map(({ key }) => key);
+}

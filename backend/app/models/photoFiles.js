@@ -2,7 +2,10 @@ import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { PHOTO_SIZES } from '#core/limits.js';
 
-const fileOf = (photoDir, key, size) => path.join(photoDir, `${key}.${size}.jpg`);
+const nameOf = (key, size) => `${key}.${size}.jpg`;
+const fileOf = (photoDir, key, size) => path.join(photoDir, nameOf(key, size));
+
+export const photoFileNames = (key) => PHOTO_SIZES.map((size) => nameOf(key, size));
 
 /** `images` holds a JPEG for each of `PHOTO_SIZES`. */
 export async function writePhoto(photoDir, key, images) {

@@ -55,3 +55,12 @@ export const insertUser = (db, user) => db.insertInto('users').values(userToRow(
 
 export const updateUser = (db, id, change) =>
   db.updateTable('users').set(userToRow(change)).where('id', '=', id).execute();
+
+/** Whether any user matches every field of `match`. */
+export async function hasUser(db, match = {}) {
+  const query = db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and(match));
+  return Boolean(await query.limit(1).executeTakeFirst());
+}

@@ -16,7 +16,7 @@ async function runOnce(ctx, work) {
   const result = await ctx.db.transaction().execute(async (db) => {
     const viewer = ctx.viewer && (await lockUser(db, ctx.viewer.id));
     const outcome = await work({ ...ctx, db, viewer, emit });
-    await appendChanges(db, changes, ctx.now);
+    await appendChanges(db, changes, { createdAt: ctx.now, origin: ctx.changeLog.origin });
     return outcome;
   });
   if (changes.length > 0) ctx.changeLog.wake();

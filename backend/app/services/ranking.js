@@ -7,8 +7,8 @@ const USERS_PER_READ = 2000;
 
 /** The ranking index, loaded from the database and kept current from the change log. */
 export async function openRanking({ db, bank, changeLog }) {
-  const index = new RankingIndex(bank);
-  const passCache = createPassCache(db, index);
+  let index;
+  let passCache;
 
   function put(user) {
     user.discoverable = user.status === 'active' && !user.held;
@@ -16,6 +16,8 @@ export async function openRanking({ db, bank, changeLog }) {
   }
 
   async function loadEveryone() {
+    index = new RankingIndex(bank);
+    passCache = createPassCache(db, index);
     for (let afterId = ''; afterId !== undefined;) {
       const users = await findRankedUsersAfter(db, afterId, USERS_PER_READ);
       users.forEach(put);

@@ -39,7 +39,9 @@ export async function acceptSockets(app) {
   const hub = createHub(parts);
   const transactAs = createSharedCommits(parts);
   const postWatch = createPostWatch(parts, hub);
-  await parts.changeLog.follow(createRelay(parts, { hub, postWatch }));
+  // After changes were missed, each app must sign in again and read afresh.
+  const closeAll = () => app.websocketServer.clients.forEach((socket) => socket.terminate());
+  await parts.changeLog.follow(createRelay(parts, { hub, postWatch }), closeAll);
   app.addHook('preClose', async () => postWatch.stop());
 
   return async function serve(socket, { viewer, sessionId }) {

@@ -14,7 +14,7 @@ import { createDatabase } from './database.js';
  * or on the PostgreSQL of TEST_DATABASE_URL. `env` adds settings; `onDisk` allows `restart`;
  * `beforeListen(app)` can add to it, as `addSamples` does.
  */
-export async function startServer({ env, onDisk = false, bank, beforeListen } = {}) {
+export async function startServer({ env, onDisk = false, bank, beforeListen, logStream } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'personality-dating-'));
   const database = await createDatabase();
   const config = readConfig({
@@ -29,7 +29,7 @@ export async function startServer({ env, onDisk = false, bank, beforeListen } = 
   const clock = () => Date.now() + skipped;
 
   async function listen(port, overrides) {
-    server.app = await createApp(config, { clock, ...overrides });
+    server.app = await createApp(config, { clock, logStream, ...overrides });
     await beforeListen?.(server.app);
     server.address = await server.app.listen({ host: '127.0.0.1', port });
     server.db = server.app.parts.db;
