@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Badge, Icon, Text, Touchable } from '../components/ui/index.js';
+import { makeStyles } from '../context/theme.js';
 
 const useNoBadge = () => 0;
 
 export function TabButton({ name, icon, useBadge = useNoBadge, selected, onPress }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const count = useBadge();
   const label = t(`tabs.${name}`);
   return (
@@ -34,7 +35,15 @@ export function TabButton({ name, icon, useBadge = useNoBadge, selected, onPress
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 1 },
-  badge: { position: 'absolute', top: 3, left: '54%' },
-});
+  badge: {
+    position: 'absolute',
+    top: 2,
+    left: '54%',
+    minWidth: 23,
+    paddingHorizontal: 5,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
+}));

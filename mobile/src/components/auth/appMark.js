@@ -1,19 +1,11 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
-import mark from '../../../assets/mark.png';
-import { makeStyles, useTheme } from '../../context/theme.js';
+import { StyleSheet } from 'react-native';
+import icon from '../../../assets/icon.png';
 
 export function AppMark() {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  return (
-    <View aria-hidden style={styles.tile}>
-      <Image source={mark} accessibilityLabel="" tintColor={colors.onAccent} style={styles.mark} />
-    </View>
-  );
+  return <Image source={icon} accessibilityLabel="" style={styles.mark} />;
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  tile: { alignSelf: 'center', padding: 12, borderRadius: 24, backgroundColor: colors.accent },
-  mark: { width: 68, height: 68 },
-}));
+const styles = StyleSheet.create({
+  mark: { width: 92, height: 92, alignSelf: 'center', borderRadius: 24 },
+});

@@ -9,7 +9,7 @@ import { showError, showToast } from '../../context/toasts.js';
 import { describeError } from '../../i18n/index.js';
 import { useAbout } from '../../store/about.js';
 import { useRequestCode, useVerifyCode } from '../../store/index.js';
-import { Button, Card, ListRow, Screen, Text, TextField, useForm } from '../ui/index.js';
+import { Button, Screen, Text, TextField, useForm } from '../ui/index.js';
 import { AppMark } from './appMark.js';
 
 const codeForm = z.object({ code: sixDigitCode });
@@ -20,7 +20,7 @@ export function CodeScreen({ route }) {
   const { colors } = useTheme();
   const [verifyCode, verifying] = useVerifyCode();
   const [requestCode, resending] = useRequestCode();
-  const { data: service } = useAbout();
+  const delivery = useAbout().data?.codesInTerminal ? 'inTerminal' : 'byMail';
   const form = useForm(codeForm, { code: '' });
 
   const signIn = form.submit(({ code }) => verifying.isLoading || verifyCode({ email, code }));
@@ -35,23 +35,18 @@ export function CodeScreen({ route }) {
     if (error) return showError(error);
     verifying.reset();
     form.reset();
-    return showToast(t('resent'));
+    return showToast(t(`${delivery}.resent`));
   }
 
   return (
     <Screen scroll background={colors.card} contentStyle={styles.content}>
       <AppMark />
       <Text variant="title" center>
-        {t('codeTitle')}
+        {t(`${delivery}.title`)}
       </Text>
       <Text tone="muted" center>
-        {t('codeSent', { email, minutes: CODE_LIFETIME / MINUTE })}
+        {t(`${delivery}.message`, { email, minutes: CODE_LIFETIME / MINUTE })}
       </Text>
-      {service?.codesInTerminal && (
-        <Card tinted>
-          <ListRow icon="terminal-outline" title={t('codeInTerminal')} />
-        </Card>
-      )}
       <TextField
         autoFocus
         label={t('code')}

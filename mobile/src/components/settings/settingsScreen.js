@@ -17,7 +17,7 @@ export function SettingsScreen({ navigation }) {
 
   return (
     <Screen scroll title={t('title')}>
-      <Card title={t('sharing.title')}>
+      <Card roomy title={t('sharing.title')}>
         {SHARING.map((name) => (
           <SwitchRow
             key={name}

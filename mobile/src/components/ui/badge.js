@@ -4,7 +4,7 @@ import { Text } from './text.js';
 
 const MOST_SHOWN = 99;
 
-export const badgeText = (count) => (count > MOST_SHOWN ? `${MOST_SHOWN}+` : String(count));
+const badgeText = (count) => (count > MOST_SHOWN ? `${MOST_SHOWN}+` : String(count));
 
 /** A count of things waiting. Draws nothing for none. */
 export function Badge({ count, label, style }) {

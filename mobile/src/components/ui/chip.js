@@ -46,7 +46,8 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   choice: {
     minHeight: TARGET,
-    paddingHorizontal: space.lg,
+    minWidth: 56,
+    justifyContent: 'center',
     borderRadius: TARGET / 2,
     borderWidth: 1.5,
     borderColor: colors.border,

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { pressOnSpace } from './pressOnSpace.js';
 
 /** Whatever can be tapped: a button unless given another `role`, dimmed while pressed. */
 export function Touchable({ style, disabled, ...props }) {
@@ -7,6 +8,7 @@ export function Touchable({ style, disabled, ...props }) {
       role="button"
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressOnSpace}
       {...props}
     />
   );
