@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, waitFor } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppFrame } from '../src/navigation/appFrame';
 import { navigationRef } from '../src/navigation/navigationRef';
@@ -16,7 +16,7 @@ export async function renderSignedIn(screenName, params) {
     </GestureHandlerRootView>,
     { wrapper: wrapperOf(store) },
   );
-  await screen.findByRole('button', { name: 'Filters' });
+  await waitFor(() => expect(navigationRef.getRootState()?.routes[0].name).toBe('Tabs'));
   if (screenName) await act(async () => navigationRef.navigate(screenName, params));
   return store;
 }

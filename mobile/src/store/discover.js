@@ -29,7 +29,8 @@ export const setPassed = defineWrite('pass', {
     discover: (list, { card, passed }) =>
       passed ? removeCard(list, card.id) : putFirst(list, card),
   },
-  refreshes: ['passCount'],
+  // A card brought back is as old as its pass, and the member may have been hidden since.
+  refreshes: ({ passed }) => (passed ? ['passCount'] : ['passCount', 'discover']),
   isQuiet: isGone,
 });
 

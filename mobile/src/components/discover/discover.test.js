@@ -5,15 +5,17 @@ import { cardOf, profileOf } from '../../../tests/members';
 import { renderSignedIn } from '../../../tests/renderSignedIn';
 import { choiceOf } from './hooks/useSwipe';
 
-const serve = (cards, routes) =>
-  fakeServer({
-    'GET /discover': page(cards),
+function serve(cards, routes) {
+  const dealtWith = new Set();
+  return fakeServer({
+    'GET /discover': () => page(cards.filter(({ id }) => !dealtWith.has(id))),
     'GET /passes/count': { count: 0 },
-    'PUT /passes/:id': {},
-    'DELETE /passes/:id': {},
-    'POST /connections': { id: 'c1', state: 'pending' },
+    'PUT /passes/:id': ({ params }) => void dealtWith.add(params.id),
+    'DELETE /passes/:id': ({ params }) => void dealtWith.delete(params.id),
+    'POST /connections': ({ body }) => dealtWith.add(body.userId) && { id: 'c1', state: 'pending' },
     ...routes,
   });
+}
 
 const onTop = (name) => screen.findByRole('button', { name: `Open ${name}’s profile` });
 const tap = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
@@ -72,6 +74,16 @@ test('swipes pass and connect, and Undo takes back passes in reverse order', asy
   expect(screen.getByRole('button', { name: 'Undo pass' })).toBeDisabled();
   await waitFor(() => expect(server.sent('DELETE /passes')).toHaveLength(2));
   expect(server.sent('POST /connections').map(({ body }) => body)).toEqual([{ userId: 'cy' }]);
+});
+
+test('Undo does not keep a card that the server no longer shows', async () => {
+  const server = serve([cardOf('bea'), cardOf('cy')]);
+  await renderSignedIn();
+  await onTop('Bea');
+  await tap('Pass');
+  server.routes['GET /discover'] = page([cardOf('dee')]);
+  await tap('Undo pass');
+  await onTop('Dee');
 });
 
 test('a refused request brings the card back', async () => {
