@@ -105,6 +105,10 @@ test('a message is delivered while its chat is closed, and read once a banner op
   await a.role('img', 'Delivered').waitFor();
   await b.role('img', '1 unread').waitFor();
   expect(await b.accessibilityFaults()).toEqual([]);
+
+  await b.tap(/^Ana And now/);
+  await b.field('Message').waitFor();
+  expect(await b.text('Ana sent you a message').count()).toBe(0);
 });
 
 test('a photo is sent with its caption', async () => {
@@ -134,6 +138,17 @@ test('scrolling up loads the earlier messages', async () => {
       return a.text('Message 1').count();
     })
     .toBe(1);
+});
+
+test('blocking from a conversation takes it off the list', async () => {
+  const { ana } = await connected();
+  const a = await openChat(ana, 'Ben');
+  await a.tap('Options');
+  await a.tap('Block');
+  await a.sees('Block Ben?');
+  await a.tap('Block');
+  await a.sees('No chats yet');
+  await expect.poll(() => ana.all('/blocks')).toMatchObject([{ displayName: 'Ben' }]);
 });
 
 test('being blocked makes an open conversation read-only', async () => {

@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { SECOND } from '#core/time.js';
 import { COLUMN_WIDTH, makeStyles, radius, space, TARGET } from '../../context/theme.js';
 import { onAlertShown, openAlert } from '../../device/alerts';
+import { navigationRef } from '../../navigation/navigationRef.js';
 import { Icon, IconButton, Text, Touchable } from '../ui/index.js';
 import { ICON_OF_KIND } from './utils/icons.js';
+import { isShownBy } from './utils/routeOf.js';
 
 const SHOWN_FOR = 6 * SECOND;
 
@@ -17,8 +19,15 @@ export function AlertBanner() {
 
   useEffect(() => onAlertShown(setAlert), []);
   useEffect(() => {
-    const timer = alert && setTimeout(() => setAlert(null), SHOWN_FOR);
-    return () => clearTimeout(timer);
+    if (!alert) return undefined;
+    const timer = setTimeout(() => setAlert(null), SHOWN_FOR);
+    const stopFollowing = navigationRef.addListener('state', () => {
+      if (isShownBy(navigationRef.getCurrentRoute(), alert.data)) setAlert(null);
+    });
+    return () => {
+      clearTimeout(timer);
+      stopFollowing();
+    };
   }, [alert]);
 
   function open() {
