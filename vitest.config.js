@@ -7,9 +7,19 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{core,backend,samples}/**/*.test.js'],
+          exclude: ['backend/tests/resilience/**'],
           setupFiles: ['backend/tests/support/seed.js'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'resilience',
+          include: ['backend/tests/resilience/*.test.js'],
+          testTimeout: 240_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 60_000 } },
         },
       },
       {
