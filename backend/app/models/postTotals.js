@@ -12,19 +12,29 @@ const TOTALS = ['flower', 'heart', 'comments'];
 
 export const inGoodStanding = sql`(users.status = 'active' and users.held = 0)`;
 
+/**
+ * For a query on `reactions` or `comments`, in place of the table: the rows of a few members.
+ * SQLite keeps the order of a cross join. Left to choose, it reads every row of the post.
+ */
+export const rowsBy = (memberIds, table, column) => sql`(
+  select ${sql.table(table)}.* from ${memberIds} as members cross join ${sql.table(table)}
+  where ${sql.ref(column)} = members.value
+)`;
+
 /** What some members add to each post, as rows of `postId` and `TOTALS`. Both take subqueries. */
 function sharesOf(memberIds, postIds) {
-  const onPosts = postIds ? sql`and "postId" in ${postIds}` : sql``;
+  const onPosts = postIds ? sql`"postId" in ${postIds}` : sql`true`;
   return sql`
     select "postId",
       count(*) filter (where kind = 'flower') as flower,
       count(*) filter (where kind = 'heart') as heart,
       0 as comments
-    from reactions where "userId" in ${memberIds} ${onPosts} group by "postId"
+    from ${rowsBy(memberIds, 'reactions', 'userId')} as reactions
+    where ${onPosts} group by "postId"
     union all
     select "postId", 0, 0, count(*)
-    from comments where "authorId" in ${memberIds} ${onPosts} and ${isShown('comments')}
-    group by "postId"`;
+    from ${rowsBy(memberIds, 'comments', 'authorId')} as comments
+    where ${onPosts} and ${isShown('comments')} group by "postId"`;
 }
 
 const eachTotal = (write) => sql.join(TOTALS.map((name) => write(sql.ref(name))));
@@ -34,7 +44,7 @@ const summed = (rows) => sql`
   from (${rows}) as parts group by "postId"`;
 
 function addShare(db, { memberId, postId }, sign) {
-  const member = sql`(select id from users where id = ${memberId} and ${inGoodStanding})`;
+  const member = sql`(select id as value from users where id = ${memberId} and ${inGoodStanding})`;
   return sql`
     update "postTotals"
     set ${eachTotal((total) => sql`${total} = "postTotals".${total} + ${sql.lit(sign)} * share.${total}`)}

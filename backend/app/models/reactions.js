@@ -1,12 +1,17 @@
 import { sql } from 'kysely';
 import { idList } from './dialect.js';
 import { readPage } from './paging.js';
-import { keepingTotals } from './postTotals.js';
+import { keepingTotals, rowsBy } from './postTotals.js';
 import { visibleTo } from './visibility/members.js';
 import { isShown } from './visibility/posts.js';
 
-const reactions = (db) =>
-  db.selectFrom('reactions').select(['postId', 'userId', 'kind', 'reactions.createdAt']);
+/** All reactions, or with `userIds` those of a few members. */
+const reactions = (db, userIds) =>
+  db
+    .selectFrom(
+      userIds ? rowsBy(idList(db, userIds), 'reactions', 'userId').as('reactions') : 'reactions',
+    )
+    .select(['postId', 'userId', 'kind', 'createdAt']);
 
 const fromVisibleMember = (viewerId) =>
   sql`exists (select 1 from users where users.id = reactions."userId" and ${visibleTo(viewerId, 'users')})`;
@@ -32,22 +37,19 @@ export const deleteReaction = (db, reaction) =>
 
 /** What these members sent to these posts, newest first. */
 export const findReactions = (db, userIds, postIds) =>
-  reactions(db)
-    .where('userId', 'in', idList(db, userIds))
+  reactions(db, userIds)
     .where('postId', 'in', idList(db, postIds))
     .orderBy('createdAt', 'desc')
     .orderBy('userId')
     .execute();
 
-const sentByOthers = (db, viewerId) =>
-  reactions(db).where('userId', '!=', viewerId).where(fromVisibleMember(viewerId));
+const sentByOthers = (db, viewerId, amongIds) =>
+  reactions(db, amongIds).where('userId', '!=', viewerId).where(fromVisibleMember(viewerId));
 
 /** The others who sent one kind to a post, newest first; with `amongIds`, only those members. */
 export const pageReactors = (db, viewerId, { postId, kind, amongIds, cursor }) =>
   readPage(
-    sentByOthers(db, viewerId)
-      .where((eb) => eb.and({ postId, kind }))
-      .$if(Boolean(amongIds), (query) => query.where('userId', 'in', idList(db, amongIds))),
+    sentByOthers(db, viewerId, amongIds).where((eb) => eb.and({ postId, kind })),
     { cursor, by: ['createdAt', 'userId'] },
   );
 

@@ -33,7 +33,7 @@ export function PhotoMosaic({ photos, onPress, children }) {
               <Photo
                 url={photos[place].url}
                 uri={photos[place].uri}
-                size={photos.length === 1 ? 400 : 200}
+
                 style={StyleSheet.absoluteFill}
               />
             </Cell>

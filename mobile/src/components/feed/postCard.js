@@ -33,6 +33,7 @@ export const PostCard = memo(function PostCard({
   const open = () => navigation.navigate('Post', { postId, authorId: author.id });
   const openProfile = () => navigation.navigate('Profile', { userId: author.id });
   const facts = [
+    author.sample && t('profile:sample'),
     timeAgo(post.createdAt),
     t(`audience.${post.audience}`),
     post.editedAt && t('edited'),
@@ -82,6 +83,6 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, paddingBottom: space.sm },
   author: { paddingVertical: 0 },
   menu: { marginRight: -space.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginHorizontal: -space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginRight: -space.sm },
   comments: { marginLeft: 'auto' },
 });

@@ -5,6 +5,7 @@ import { commentInput } from '#core/schemas/posts.js';
 import { space } from '../../../context/theme.js';
 import { addComment } from '../../../store/comments.js';
 import { useWrite } from '../../../store/index.js';
+import { inputTraits } from '../../chat/utils/inputTraits';
 import { IconButton, TextField, useForm, useLeaveGuard } from '../../ui/index.js';
 
 /** The counter shows from this share of the limit on. */
@@ -23,6 +24,8 @@ export function CommentInput({ ref, postId, onSent }) {
     else form.set('text', text);
   }
 
+  const { inputStyle, ...traits } = inputTraits(form.submit(send));
+
   return (
     <View style={styles.row}>
       <TextField
@@ -33,7 +36,8 @@ export function CommentInput({ ref, postId, onSent }) {
         placeholder={t('comments.write')}
         maxCharacters={length > NEARLY_FULL * COMMENT_MAX_LENGTH ? COMMENT_MAX_LENGTH : undefined}
         style={styles.field}
-        inputStyle={styles.input}
+        inputStyle={[styles.input, inputStyle]}
+        {...traits}
         {...form.field('text')}
       />
       <IconButton
