@@ -11,8 +11,9 @@ const SCAN_SIZES = [100, 500];
 /** Most viewers are compatible with many, and fill a page from the latest few posts. */
 async function pageFromLatest({ db, viewer, ranking }, closeIds, before) {
   const close = new Set(closeIds);
+  const compatibilityOf = ranking.compatibilityWith(viewer);
   const belongs = ({ authorId }) =>
-    close.has(authorId) || ranking.compatibility(viewer.id, authorId) >= FEED_MIN_COMPATIBILITY;
+    close.has(authorId) || compatibilityOf(authorId) >= FEED_MIN_COMPATIBILITY;
 
   for (const size of SCAN_SIZES) {
     const latest = await latestPosts(db, before, size);
@@ -25,7 +26,7 @@ async function pageFromLatest({ db, viewer, ranking }, closeIds, before) {
 
 /** For the others that could mean reading every post, so their few authors are asked instead. */
 async function pageFromAuthors({ db, viewer, ranking }, closeIds, before) {
-  const compatibleIds = ranking.compatibleWith(viewer.id, FEED_MIN_COMPATIBILITY);
+  const compatibleIds = ranking.compatibleWith(viewer, FEED_MIN_COMPATIBILITY);
   const positions = await latestPositionsBy(db, viewer.id, { closeIds, compatibleIds }, before);
   return pagePostsAt(db, viewer.id, positions);
 }

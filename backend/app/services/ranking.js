@@ -44,8 +44,8 @@ export async function openRanking({ db, bank, changeLog }) {
   return {
     /** Await this first, outside any transaction, for the rest to know of all that is committed. */
     catchUp,
-    compatibility: (viewerId, memberId) => index.compatibility(viewerId, memberId),
-    compatibleWith: (viewerId, least) => index.compatibleWith(viewerId, least),
+    compatibilityWith: (viewer) => index.compatibilityWith(viewer),
+    compatibleWith: (viewer, least) => index.compatibleWith(viewer, least),
 
     /** As the index's `rank`, leaving out the viewer's passes and `leftOutIds`. */
     async rank({ leftOutIds, ...request }) {

@@ -1,35 +1,42 @@
 import { unpackProfile } from '../packedProfile.js';
-import { FACTS_WIDTH, writeFacts } from './fit.js';
-import { writeProfile } from './profileWords.js';
+import { BitColumns, BLOCK_ROWS } from './bitColumns.js';
+import { answeredColumn, choseColumn, columnCount } from './columns.js';
+import { FACTS_WIDTH, writeFit } from './fit.js';
+import { SCORES_WIDTH, writeScores } from './scorer.js';
 import { withRoom } from './withRoom.js';
 
 /** The members of one gender and birth year, with or without a score, in rows with no gaps. */
 export class Bucket {
   size = 0;
   numbers = new Int32Array(0);
-  facts = new Int32Array(0);
-  profiles = new Int32Array(0);
+  facts = new Int16Array(0);
+  scores = new Int32Array(0);
 
-  constructor({ gender, birthYear, isScored }, profileWidth) {
+  constructor({ gender, birthYear, isScored }, questionCount) {
     this.gender = gender;
     this.birthYear = birthYear;
     this.isScored = isScored;
-    this.profileWidth = isScored ? profileWidth : 0;
+    this.bits = new BitColumns(columnCount(isScored ? questionCount : 0));
   }
 
-  profileIn(row) {
-    return this.profiles.subarray(row * this.profileWidth, (row + 1) * this.profileWidth);
+  get blockCount() {
+    return Math.ceil(this.size / BLOCK_ROWS);
+  }
+
+  /** The lanes of a block that hold a member. */
+  lanesOf(block) {
+    return (-1 >>> Math.max(0, (block + 1) * BLOCK_ROWS - this.size)) | 0;
   }
 
   /** Returns the member's row. */
   add(number, member) {
     const row = this.size++;
+    this.bits.makeRoomFor(row);
     this.numbers = withRoom(this.numbers, this.size);
     this.facts = withRoom(this.facts, this.size * FACTS_WIDTH);
-    this.profiles = withRoom(this.profiles, this.size * this.profileWidth);
     this.numbers[row] = number;
-    writeFacts(member, this.facts, row * FACTS_WIDTH);
-    if (this.isScored) writeProfile(unpackProfile(member), this.profileIn(row));
+    writeFit(member, this, row);
+    if (this.isScored) this.#writeProfile(unpackProfile(member), row);
     return row;
   }
 
@@ -37,13 +44,24 @@ export class Bucket {
   remove(row) {
     const last = --this.size;
     const moved = this.numbers[last];
-    const moveLast = (array, width) =>
-      array
-        .copyWithin(row * width, last * width, (last + 1) * width)
-        .fill(0, last * width, (last + 1) * width);
+    const moveLast = (array, width) => {
+      const range = [last * width, (last + 1) * width];
+      array.copyWithin(row * width, ...range).fill(0, ...range);
+    };
     moveLast(this.numbers, 1);
     moveLast(this.facts, FACTS_WIDTH);
-    moveLast(this.profiles, this.profileWidth);
+    moveLast(this.scores, SCORES_WIDTH);
+    this.bits.moveRow(last, row);
     return moved;
+  }
+
+  #writeProfile({ scores, codes }, row) {
+    this.scores = withRoom(this.scores, this.size * SCORES_WIDTH);
+    writeScores(scores, this.scores, row);
+    for (let slot = 0; slot < codes.length; slot++) {
+      if (codes[slot] === 0) continue;
+      this.bits.set(answeredColumn(slot), row);
+      this.bits.set(choseColumn(slot, codes[slot]), row);
+    }
   }
 }

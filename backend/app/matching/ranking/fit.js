@@ -1,109 +1,103 @@
 import { ageAt, dayNumber, dayNumberAt } from '#core/age.js';
-import { GENDERS } from '#core/schemas/users.js';
 import { coarsePosition, distanceKm, reachInDegrees } from '../geo.js';
+import {
+  acceptsAgeColumn,
+  latStripColumn,
+  lngStripColumn,
+  openToColumn,
+  STRIPS,
+} from './columns.js';
 
-/* The facts that decide whom a member fits, a word each. Positions are in hundredths of a degree. */
-const BIRTH_DAY = 0;
+/* A row of facts is what the columns hold only roughly. Positions are in hundredths of a degree. */
+const BIRTHDAY = 0;
 const LAT = 1;
 const LNG = 2;
-/** A bit for each kind of viewer, by gender and intent, that the member is open to. */
-const OPEN_TO = 3;
-const AGE_MIN = 4;
-const AGE_MAX = 5;
-const WIDTH = 6;
-export const FACTS_WIDTH = WIDTH;
+export const FACTS_WIDTH = 3;
 
 /** One year, between two day numbers. */
 const YEAR = 10000;
-const FULL_CIRCLE = 36000;
-/** The latitude of a member without a position: beyond the reach of any viewer who has one. */
-const NOWHERE = 10 * FULL_CIRCLE;
-const EVERYWHERE = { south: -NOWHERE, north: NOWHERE, lng: 0, lngReach: FULL_CIRCLE };
 
-const INTENT_BITS = { relationship: 0b01, friendship: 0b10, both: 0b11 };
+/** 360 degrees are a whole number of rounds of strips, so the date line needs no care. */
+const STRIP_DEGREES = 0.5;
+const stripOf = (degrees) => Math.floor(degrees / STRIP_DEGREES);
 
-const kindBits = (gender, intent) => INTENT_BITS[intent] << (2 * GENDERS.indexOf(gender));
+const stripsAround = (degrees, reach) =>
+  Array.from(
+    { length: Math.min(STRIPS, stripOf(degrees + reach) - stripOf(degrees - reach) + 1) },
+    (_, offset) => stripOf(degrees - reach) + offset,
+  );
 
-const hundredths = (degrees) => Math.round(degrees * 100) | 0;
+const intentsOf = ({ intent }) => (intent === 'both' ? ['relationship', 'friendship'] : [intent]);
 
-function boxAround(viewer) {
+export const birthYearOf = ({ birthDate }) => Number(birthDate.slice(0, 4));
+
+/** A member who is not discoverable is open to nobody, and one without a position in no strip. */
+export function writeFit(member, { bits, facts }, row) {
+  facts[row * FACTS_WIDTH + BIRTHDAY] = dayNumber(member.birthDate) % YEAR;
+  for (const gender of member.discoverable ? member.interestedIn : []) {
+    for (const intent of intentsOf(member)) bits.set(openToColumn(gender, intent), row);
+  }
+  for (let age = member.ageMin; age <= member.ageMax; age++) bits.set(acceptsAgeColumn(age), row);
+  if (member.lat === null) return;
+  const { lat, lng } = member.showDistance ? member : coarsePosition(member);
+  facts[row * FACTS_WIDTH + LAT] = Math.round(lat * 100);
+  facts[row * FACTS_WIDTH + LNG] = Math.round(lng * 100);
+  bits.set(latStripColumn(stripOf(lat)), row);
+  bits.set(lngStripColumn(stripOf(lng)), row);
+}
+
+function placeConditions(viewer) {
+  if (viewer.lat === null) return [];
   const reach = reachInDegrees(viewer, viewer.distanceKm);
-  return {
-    south: hundredths(viewer.lat - reach.lat),
-    north: hundredths(viewer.lat + reach.lat),
-    lng: hundredths(viewer.lng),
-    lngReach: hundredths(reach.lng),
-  };
+  return [
+    stripsAround(viewer.lat, reach.lat).map(latStripColumn),
+    stripsAround(viewer.lng, reach.lng).map(lngStripColumn),
+  ];
 }
 
-export const birthYearOf = ({ birthDate }) => Math.floor(dayNumber(birthDate) / YEAR);
-
-export function writeFacts(member, facts, at) {
-  const isPlaced = member.lat !== null;
-  const { lat, lng } = isPlaced && !member.showDistance ? coarsePosition(member) : member;
-  facts[at + BIRTH_DAY] = dayNumber(member.birthDate);
-  facts[at + LAT] = isPlaced ? hundredths(lat) : NOWHERE;
-  facts[at + LNG] = isPlaced ? hundredths(lng) : 0;
-  facts[at + OPEN_TO] = member.discoverable
-    ? member.interestedIn.reduce((bits, gender) => bits | kindBits(gender, member.intent), 0)
-    : 0;
-  facts[at + AGE_MIN] = member.ageMin;
-  facts[at + AGE_MAX] = member.ageMax;
-}
-
-/** Who fits one viewer at one moment, as three tests from the cheapest to the dearest. */
+/** Who fits one viewer at one moment, narrowed down by bucket, then by block, then by row. */
 export class Fit {
+  #viewer;
+  #bornFrom;
+  #bornUntil;
+  /** Lists of columns. A member must be in at least one column of every list. */
+  #conditions;
+
   constructor(viewer, now) {
-    const today = dayNumberAt(now);
-    this.viewer = viewer;
-    this.kind = kindBits(viewer.gender, viewer.intent);
-    this.age = ageAt(viewer.birthDate, now);
-    this.bornFrom = today - (viewer.ageMax + 1) * YEAR + 1;
-    this.bornUntil = today - viewer.ageMin * YEAR;
-    this.box = viewer.lat === null ? EVERYWHERE : boxAround(viewer);
+    this.#viewer = viewer;
+    this.#bornFrom = dayNumberAt(now) - (viewer.ageMax + 1) * YEAR + 1;
+    this.#bornUntil = dayNumberAt(now) - viewer.ageMin * YEAR;
+    this.#conditions = [
+      intentsOf(viewer).map((intent) => openToColumn(viewer.gender, intent)),
+      [acceptsAgeColumn(ageAt(viewer.birthDate, now))],
+      ...placeConditions(viewer),
+    ].map((columns) => Int32Array.from(columns));
   }
 
   mayBeIn({ gender, birthYear }) {
     return (
-      (birthYear + 1) * YEAR > this.bornFrom &&
-      birthYear * YEAR <= this.bornUntil &&
-      this.viewer.interestedIn.includes(gender)
+      (birthYear + 1) * YEAR > this.#bornFrom &&
+      birthYear * YEAR <= this.#bornUntil &&
+      this.#viewer.interestedIn.includes(gender)
     );
   }
 
-  /**
-   * Lists in `rows` those that fit between `from` and `to`, taking the circle around the viewer as
-   * the box that holds it, and returns how many they are. Each test is a margin that turns negative
-   * when it fails, because a branch that goes either way at random costs more than all of them.
-   */
-  select(facts, from, to, rows) {
-    const { kind, age, bornFrom, bornUntil } = this;
-    const { south, north, lng, lngReach } = this.box;
-    let count = 0;
-    for (let row = from; row < to; row++) {
-      const at = Math.imul(row, WIDTH);
-      const born = facts[(at + BIRTH_DAY) | 0];
-      const lat = facts[(at + LAT) | 0];
-      const lngApart = Math.abs((facts[(at + LNG) | 0] - lng) | 0);
-      const margins =
-        (born - bornFrom) |
-        (bornUntil - born) |
-        (lat - south) |
-        (north - lat) |
-        ((lngReach - lngApart) & (lngReach + lngApart - FULL_CIRCLE)) |
-        (age - facts[(at + AGE_MIN) | 0]) |
-        (facts[(at + AGE_MAX) | 0] - age) |
-        ((facts[(at + OPEN_TO) | 0] & kind) - 1);
-      rows[count] = row;
-      count = (count + (~margins >>> 31)) | 0;
+  lanesIn({ bits }, block) {
+    const conditions = this.#conditions;
+    let lanes = -1;
+    for (let i = 0; i < conditions.length && lanes !== 0; i++) {
+      lanes &= bits.anyOf(conditions[i], block);
     }
-    return count;
+    return lanes;
   }
 
-  isInRange(facts, row) {
-    if (this.viewer.lat === null) return true;
-    const at = row * WIDTH;
+  /** What the bucket and the lanes leave open: the exact birthday and the exact distance. */
+  holdsFor({ birthYear, facts }, row) {
+    const viewer = this.#viewer;
+    const at = row * FACTS_WIDTH;
+    const born = birthYear * YEAR + facts[at + BIRTHDAY];
+    if (born < this.#bornFrom || born > this.#bornUntil) return false;
     const position = { lat: facts[at + LAT] / 100, lng: facts[at + LNG] / 100 };
-    return distanceKm(this.viewer, position) <= this.viewer.distanceKm;
+    return viewer.lat === null || distanceKm(viewer, position) <= viewer.distanceKm;
   }
 }

@@ -1,20 +1,23 @@
 import { unpackProfile } from '../packedProfile.js';
 import { isFormed } from '../scoring.js';
+import { BLOCK_ROWS, blockOf, laneOf, topLane } from './bitColumns.js';
 import { Bucket } from './bucket.js';
+import { MOST_COLUMNS } from './countColumns.js';
 import { birthYearOf, Fit } from './fit.js';
 import { MemberNumbers, NOBODY } from './memberNumbers.js';
-import { profileWidth, writeProfile } from './profileWords.js';
-import { batch, BATCH_SIZE, scoreBatch } from './scoreBatch.js';
+import { Scorer } from './scorer.js';
 import { NO_SCORE, Shortlist } from './shortlist.js';
 import { withRoom } from './withRoom.js';
+
+const scorerFor = (viewer) => (isFormed(viewer) ? new Scorer(unpackProfile(viewer)) : null);
 
 /**
  * Every onboarded member, in memory, for exact ranking.
  *
- * A member has a number (memberNumbers.js) and one row in one bucket (bucket.js). A row is the
- * facts that decide fit (fit.js) and the profile (profileWords.js), in flat arrays of whole
- * numbers. Ranking skips the buckets that cannot fit and reads the rest from end to end, keeping
- * a shortlist (shortlist.js).
+ * A member has a number (memberNumbers.js) and one row in one bucket (bucket.js). A row is a bit in
+ * each of many columns (columns.js), the pattern scores (scorer.js) and three facts (fit.js), all
+ * in flat arrays. Ranking skips the buckets that cannot fit and reads the rest in blocks of 32 rows:
+ * who fits, then their scores, of which the best go on a shortlist (shortlist.js).
  *
  * Members are given as `{ id, discoverable, birthDate, intent, gender, interestedIn, ageMin,
  * ageMax, distanceKm, showDistance, lat, lng, packedProfile, answerCount }`.
@@ -26,10 +29,13 @@ export class RankingIndex {
   /** By member number: which bucket, counted from 1 with 0 for none, and which row. */
   #bucketOf = new Uint16Array(0);
   #rowOf = new Int32Array(0);
-  #profileWidth;
+  #questionCount;
 
   constructor(bank) {
-    this.#profileWidth = profileWidth(bank.questions.length);
+    this.#questionCount = bank.questions.length;
+    if (this.#questionCount > MOST_COLUMNS) {
+      throw new RangeError(`The ranking index takes a bank of at most ${MOST_COLUMNS} questions.`);
+    }
   }
 
   /** Adds the member, or replaces what was known of them. */
@@ -57,71 +63,78 @@ export class RankingIndex {
    * `after` is the last of the page before, and `isLeftOut` is asked about member numbers.
    */
   rank({ viewer, now, limit, after, isLeftOut }) {
-    const viewerNumber = this.#numbers.find(viewer.id);
     const search = {
+      viewerNumber: this.#numbers.find(viewer.id),
       fit: new Fit(viewer, now),
       shortlist: new Shortlist({ viewerId: viewer.id, limit, after }),
-      own: isFormed(viewer)
-        ? writeProfile(unpackProfile(viewer), new Int32Array(this.#profileWidth))
-        : null,
-      isLeftOut: (number) => number === viewerNumber || isLeftOut(number),
+      isLeftOut,
     };
+    const scorer = scorerFor(viewer);
     const buckets = this.#buckets.filter((bucket) => search.fit.mayBeIn(bucket));
-    const hasScores = (bucket) => bucket.isScored && search.own !== null;
     for (const bucket of buckets) {
-      if (hasScores(bucket)) this.#scan(bucket, search, true);
+      if (scorer && bucket.isScored) this.#scan(bucket, scorer, search);
     }
     if (search.shortlist.leastScore === NO_SCORE) {
       for (const bucket of buckets) {
-        if (!hasScores(bucket)) this.#scan(bucket, search, false);
+        if (!scorer || !bucket.isScored) this.#scan(bucket, null, search);
       }
     }
     return search.shortlist.members();
   }
 
-  /** Null when either member is unknown or has no score yet. */
-  compatibility(viewerId, memberId) {
-    const own = this.#profileOf(viewerId);
-    const other = this.#profileOf(memberId);
-    if (!own || !other) return null;
-    batch.rows[0] = 0;
-    scoreBatch(own, other, 1, 0);
-    return batch.scores[0];
+  /** A function from a member's id to their score with the viewer, or null if there is none. */
+  compatibilityWith(viewer) {
+    const scorer = scorerFor(viewer);
+    return (id) => {
+      const number = this.#numbers.find(id);
+      const bucket = this.#bucketHolding(number);
+      if (!scorer || !bucket?.isScored) return null;
+      const row = this.#rowOf[number];
+      scorer.enter(bucket);
+      scorer.scoreBlock(blockOf(row), 1 << laneOf(row), 0);
+      return scorer.scores[laneOf(row)];
+    };
   }
 
   /** The ids of all others who score at least `least` with the viewer, whether or not they fit. */
-  compatibleWith(viewerId, least) {
-    const own = this.#profileOf(viewerId);
-    if (!own) return [];
+  compatibleWith(viewer, least) {
+    const scorer = scorerFor(viewer);
     const ids = [];
-    for (const { isScored, size, profiles, numbers } of this.#buckets) {
-      for (let from = 0; isScored && from < size; from += BATCH_SIZE) {
-        const count = Math.min(BATCH_SIZE, size - from);
-        for (let i = 0; i < count; i++) batch.rows[i] = from + i;
-        const kept = scoreBatch(own, profiles, count, least);
-        for (let i = 0; i < kept; i++) ids.push(this.#numbers.idOf(numbers[batch.rows[i]]));
+    for (const bucket of this.#buckets.filter(({ isScored }) => scorer && isScored)) {
+      scorer.enter(bucket);
+      for (let block = 0; block < bucket.blockCount; block++) {
+        const lanes = scorer.scoreBlock(block, bucket.lanesOf(block), least);
+        for (let left = lanes; left !== 0; left ^= 1 << topLane(left)) {
+          ids.push(this.#numbers.idOf(bucket.numbers[block * BLOCK_ROWS + topLane(left)]));
+        }
       }
     }
-    return ids.filter((id) => id !== viewerId);
+    return ids.filter((id) => id !== viewer.id);
   }
 
-  #scan(bucket, search, hasScores) {
-    const { size, facts, profiles } = bucket;
-    const { fit, own, shortlist } = search;
-    const { rows, scores } = batch;
-    for (let from = 0; from < size; from += BATCH_SIZE) {
-      let count = fit.select(facts, from, Math.min(from + BATCH_SIZE, size), rows);
-      if (hasScores) count = scoreBatch(own, profiles, count, shortlist.leastScore);
-      else scores.fill(NO_SCORE);
-      for (let i = 0; i < count; i++) this.#consider(bucket, rows[i], scores[i], search);
+  #scan(bucket, scorer, search) {
+    const { fit, shortlist } = search;
+    const { blockCount } = bucket;
+    scorer?.enter(bucket);
+    for (let block = 0; block < blockCount; block++) {
+      let lanes = fit.lanesIn(bucket, block);
+      if (scorer && lanes !== 0) {
+        lanes = scorer.scoreBlock(block, lanes, Math.max(0, shortlist.leastScore));
+      }
+      for (; lanes !== 0; lanes ^= 1 << topLane(lanes)) {
+        const lane = topLane(lanes);
+        const score = scorer ? scorer.scores[lane] : NO_SCORE;
+        this.#consider(bucket, block * BLOCK_ROWS + lane, score, search);
+      }
     }
   }
 
   /** The dear tests, which few rows reach. */
-  #consider({ numbers, facts }, row, score, { fit, shortlist, isLeftOut }) {
-    const number = numbers[row];
+  #consider(bucket, row, score, { viewerNumber, fit, shortlist, isLeftOut }) {
+    const number = bucket.numbers[row];
+    if (number === viewerNumber || isLeftOut(number)) return;
     const merit = shortlist.meritOf(score, this.#numbers.hashOf(number));
-    if (shortlist.mayTake(merit) && !isLeftOut(number) && fit.isInRange(facts, row)) {
+    if (shortlist.mayTake(merit) && fit.holdsFor(bucket, row)) {
       shortlist.offer(this.#numbers.idOf(number), score, merit);
     }
   }
@@ -130,12 +143,6 @@ export class RankingIndex {
     return number === NOBODY || !this.#bucketOf[number]
       ? null
       : this.#buckets[this.#bucketOf[number] - 1];
-  }
-
-  #profileOf(id) {
-    const number = this.#numbers.find(id);
-    const bucket = this.#bucketHolding(number);
-    return bucket?.isScored ? bucket.profileIn(this.#rowOf[number]) : null;
   }
 
   #vacate(number) {
@@ -154,7 +161,7 @@ export class RankingIndex {
     };
     const key = `${kind.gender} ${kind.birthYear} ${kind.isScored}`;
     if (!this.#bucketPlaces.has(key)) {
-      this.#bucketPlaces.set(key, this.#buckets.push(new Bucket(kind, this.#profileWidth)));
+      this.#bucketPlaces.set(key, this.#buckets.push(new Bucket(kind, this.#questionCount)));
     }
     return this.#bucketPlaces.get(key);
   }
