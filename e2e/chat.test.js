@@ -151,8 +151,9 @@ test('blocking from a conversation takes it off the list', async () => {
   await expect.poll(() => ana.all('/blocks')).toMatchObject([{ displayName: 'Ben' }]);
 });
 
-test('being blocked makes an open conversation read-only', async () => {
-  const { ana, ben } = await connected();
+test('being blocked makes an open conversation read-only, and its messages can still be reported', async () => {
+  const { ana, ben, conversationId } = await connected();
+  const { id } = await sendMessage(ana, conversationId, 'Something rude');
   const b = await openChat(ben, 'Ana');
   await say(b, 'Hello');
   await b.role('img', 'Sent').waitFor();
@@ -160,4 +161,12 @@ test('being blocked makes an open conversation read-only', async () => {
   await b.sees("You can't reply.");
   await b.sees('Hello');
   expect(await b.field('Message').count()).toBe(0);
+
+  await b.tap('Something rude');
+  await b.tap('Report message');
+  await b.text('Harassment').click();
+  await b.tap('Send report');
+  await expect
+    .poll(() => stage.server.db.selectFrom('reports').selectAll().execute())
+    .toMatchObject([{ targetType: 'message', targetId: id }]);
 });

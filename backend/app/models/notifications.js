@@ -55,26 +55,41 @@ const visibleActs = (db, viewerId) =>
   db
     .selectFrom('notificationActs as act')
     .innerJoin('users as actor', 'actor.id', 'act.actorId')
-    .select(['act.notificationId', 'act.actorId', 'act.detail'])
     .where('act.withdrawn', '=', 0)
     .where(visibleTo(viewerId, 'actor'));
 
-/** The acts behind these notifications that the viewer may see, newest first. */
-export const findActs = async (db, viewerId, ids) =>
-  ids.length === 0
-    ? []
-    : visibleActs(db, viewerId)
-        .where('act.notificationId', 'in', ids)
-        .orderBy('act.createdAt', 'desc')
-        .execute();
+const actsOfNotification = (db, viewerId) =>
+  visibleActs(db, viewerId).whereRef('act.notificationId', '=', 'notifications.id');
+
+/** Who acted last on each notification, how many did, and its details, of which there are at most two. */
+export async function tallyActs(db, viewerId, ids) {
+  if (ids.length === 0) return [];
+  const lastActor = actsOfNotification(db, viewerId)
+    .select('act.actorId')
+    .orderBy('act.createdAt', 'desc')
+    .limit(1);
+  const tally = visibleActs(db, viewerId)
+    .select([
+      'act.notificationId',
+      db.fn.count('act.actorId').distinct().as('actorCount'),
+      db.fn.min('act.detail').as('firstDetail'),
+      db.fn.max('act.detail').as('lastDetail'),
+    ])
+    .where('act.notificationId', 'in', ids)
+    .groupBy('act.notificationId');
+  return db
+    .selectFrom(tally.as('tally'))
+    .innerJoin('notifications', 'notifications.id', 'tally.notificationId')
+    .selectAll('tally')
+    .select(lastActor.as('lastActorId'))
+    .execute();
+}
 
 const shownTo = (db, viewerId) =>
   db
     .selectFrom('notifications')
     .where('notifications.userId', '=', viewerId)
-    .where((eb) =>
-      eb.exists(visibleActs(db, viewerId).whereRef('act.notificationId', '=', 'notifications.id')),
-    );
+    .where((eb) => eb.exists(actsOfNotification(db, viewerId).select('act.actorId')));
 
 export const findNotification = (db, viewerId, id) =>
   shownTo(db, viewerId).selectAll().where('notifications.id', '=', id).executeTakeFirst();

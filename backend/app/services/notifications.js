@@ -4,13 +4,13 @@ import { orNotFound } from '../errors.js';
 import { saveDevice } from '../models/devices.js';
 import {
   deleteActs,
-  findActs,
   findNotification,
   markSeenUpTo,
   pageNotifications,
   raiseNotification,
   saveAct,
   setWithdrawn,
+  tallyActs,
 } from '../models/notifications.js';
 import { findVisibleUsers } from '../models/users.js';
 import { newId } from '../secrets.js';
@@ -70,28 +70,27 @@ export async function clearNotificationsBetween(ctx, otherId) {
 
 async function presentNotifications(ctx, rows) {
   const ids = rows.map(({ id }) => id);
-  const actsById = new Map(ids.map((id) => [id, []]));
-  for (const act of await findActs(ctx.db, ctx.viewer.id, ids)) {
-    actsById.get(act.notificationId).push(act);
-  }
-  const lastActorIds = [...actsById.values()].flatMap(([last]) => last?.actorId ?? []);
-  const actors = await loadMembers(ctx, lastActorIds);
+  const tallies = await tallyActs(ctx.db, ctx.viewer.id, ids);
+  const actors = await loadMembers(
+    ctx,
+    tallies.map(({ lastActorId }) => lastActorId),
+  );
 
-  return rows
-    .map((row) => {
-      const acts = actsById.get(row.id);
-      return {
-        id: row.id,
-        kind: row.kind,
-        target: { type: row.targetType, id: row.targetId, postId: row.postId ?? undefined },
-        actor: actors.get(acts[0]?.actorId),
-        othersCount: new Set(acts.map(({ actorId }) => actorId)).size - 1,
-        details: [...new Set(acts.map(({ detail }) => detail))].filter(Boolean).sort(),
-        seen: Boolean(row.seen),
-        createdAt: toIso(row.createdAt),
-      };
-    })
-    .filter(({ actor }) => actor);
+  return rows.flatMap((row) => {
+    const tally = tallies.find(({ notificationId }) => notificationId === row.id);
+    const actor = actors.get(tally?.lastActorId);
+    if (!actor) return [];
+    return {
+      id: row.id,
+      kind: row.kind,
+      target: { type: row.targetType, id: row.targetId, postId: row.postId ?? undefined },
+      actor,
+      othersCount: tally.actorCount - 1,
+      details: [...new Set([tally.firstDetail, tally.lastDetail])].filter(Boolean),
+      seen: Boolean(row.seen),
+      createdAt: toIso(row.createdAt),
+    };
+  });
 }
 
 export async function listNotifications(ctx, cursor) {

@@ -30,6 +30,7 @@ export async function up(db) {
       .addColumn('withdrawn', flag, required)
       .addColumn('createdAt', time, required)
       .addPrimaryKeyConstraint('notificationActsKey', ['notificationId', 'actorId', 'detail']),
+    index('notificationActsByTime', 'notificationActs', ['notificationId', 'createdAt']),
     index('notificationActsByActor', 'notificationActs', ['actorId']),
 
     table('devices')
