@@ -12,9 +12,16 @@ import { createDatabase } from './database.js';
 /**
  * The real server on a free loopback port with the sign-in stand-in. Its database is in memory,
  * or on the PostgreSQL of TEST_DATABASE_URL. `env` adds settings; `onDisk` allows `restart`;
- * `beforeListen(app)` can add to it, as `addSamples` does.
+ * `fill(config)` can put data in place first; `beforeListen(app)` can add to the server, as `addSamples` does.
  */
-export async function startServer({ env, onDisk = false, bank, beforeListen, logStream } = {}) {
+export async function startServer({
+  env,
+  onDisk = false,
+  bank,
+  fill,
+  beforeListen,
+  logStream,
+} = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'personality-dating-'));
   const database = await createDatabase();
   const config = readConfig({
@@ -25,6 +32,7 @@ export async function startServer({ env, onDisk = false, bank, beforeListen, log
     ...env,
   });
   if (!onDisk) config.sqliteFile = ':memory:';
+  await fill?.(config);
   let skipped = 0;
   const clock = () => Date.now() + skipped;
 
