@@ -227,3 +227,20 @@ test('the menu edits and deletes oneâ€™s own post, and hides or blocks anotherâ€
   await phone.sees('Nothing has bloomed yet');
   await expect.poll(() => ada.all('/feed')).toEqual([]);
 });
+
+test('posting from far down the feed brings the new post into view', async () => {
+  const [ada] = await twins('Ada');
+  for (let n = 0; n < 25; n++) await share(ada, `Thought ${n}`);
+  const phone = await openFeed(ada);
+  await phone.text('Thought 24').hover();
+  await expect
+    .poll(async () => {
+      await phone.page.mouse.wheel(0, 1500);
+      return phone.text('Thought 0').count();
+    })
+    .toBe(1);
+  await compose(phone, 'Back at the top');
+  const topOfNewPost = async () => (await postWith(phone, 'Back at the top').boundingBox()).y;
+  await expect.poll(topOfNewPost).toBeGreaterThan(60);
+  expect(await topOfNewPost()).toBeLessThan(300);
+});

@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,9 +23,18 @@ export function FeedScreen({ navigation }) {
 
   useScrollToTop(list);
   useEffect(() => navigation.addListener('tabPress', () => refetch()), [navigation, refetch]);
+
+  // A post is written on another screen, and a list that is out of sight cannot scroll.
+  const isFocused = useIsFocused();
+  const hasNewPost = useRef(false);
   useEffect(() => {
-    if (newestWaitingId) list.current?.scrollToOffset({ offset: 0 });
+    if (newestWaitingId) hasNewPost.current = true;
   }, [newestWaitingId]);
+  useEffect(() => {
+    if (!isFocused || !hasNewPost.current) return;
+    hasNewPost.current = false;
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [isFocused]);
 
   const compose = () => navigation.navigate('Compose');
   const wayOnward = hasScore
