@@ -36,5 +36,5 @@ export const STACK_SCREENS = Object.assign({}, ...FEATURES.map((feature) => feat
 /** Components that stay mounted for as long as an onboarded member is signed in. */
 export const LISTENERS = FEATURES.map((feature) => feature.SignedIn).filter(Boolean);
 
-export const { Suspended = () => null } = safety;
+export const { Suspended } = safety;
 export const { useUnseenCount } = notifications;
