@@ -114,4 +114,8 @@ export const idList = (db, ids) =>
     ? sql`(select unnest(${ids}::text[]) as value)`
     : sql`(select value from json_each(${JSON.stringify(ids)}))`;
 
+/** The column by which a whole table is read fastest in pieces, and a value that precedes all. */
+export const scanKey = (db) =>
+  isPostgres(db) ? { column: 'id', start: '' } : { column: 'rowid', start: 0 };
+
 export const isDeadlock = (error) => error.code === '40P01';

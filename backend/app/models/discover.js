@@ -1,10 +1,10 @@
 import { seemsPending } from './connections.js';
-import { userFromRow } from './users.js';
+import { scanKey } from './dialect.js';
+
+const USERS_PER_READ = 5000;
 
 const RANKED_COLUMNS = [
   'id',
-  'status',
-  'held',
   'birthDate',
   'intent',
   'gender',
@@ -22,15 +22,32 @@ const rankedUsers = (db) =>
   db
     .selectFrom('users')
     .select(RANKED_COLUMNS)
+    .select((eb) => eb.and({ status: 'active', held: 0 }).as('discoverable'))
     .where('onboarded', '=', 1)
     .where('status', '!=', 'deleted');
 
-const readUsers = async (query) => (await query.execute()).map(userFromRow);
+/** Leaner than `userFromRow`, since a start reads every member. Flags stay 0 or 1. */
+async function readUsers(query) {
+  const users = await query.execute();
+  for (const user of users) user.interestedIn = JSON.parse(user.interestedIn);
+  return users;
+}
 
 export const findRankedUsers = (db, ids) => readUsers(rankedUsers(db).where('id', 'in', ids));
 
-export const findRankedUsersAfter = (db, id, limit) =>
-  readUsers(rankedUsers(db).where('id', '>', id).orderBy('id').limit(limit));
+/** Every ranked user, a few thousand at a time. */
+export async function* readAllRankedUsers(db) {
+  const { column, start } = scanKey(db);
+  const query = rankedUsers(db)
+    .select(`${column} as scanned`)
+    .orderBy(column)
+    .limit(USERS_PER_READ);
+  for (let after = start; after !== undefined;) {
+    const users = await readUsers(query.where(column, '>', after));
+    yield users;
+    after = users.at(-1)?.scanned;
+  }
+}
 
 /**
  * Those with whom the viewer has nothing left to decide: blocks either way, connections, the

@@ -1,28 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
 import { RankingIndex } from '../matching/ranking/rankingIndex.js';
-import { findRankedUsers, findRankedUsersAfter } from '../models/discover.js';
+import { findRankedUsers, readAllRankedUsers } from '../models/discover.js';
 import { createPassCache } from './passCache.js';
-
-const USERS_PER_READ = 2000;
 
 /** The ranking index, loaded from the database and kept current from the change log. */
 export async function openRanking({ db, bank, changeLog }) {
   let index;
   let passCache;
 
-  function put(user) {
-    user.discoverable = user.status === 'active' && !user.held;
-    index.put(user);
-  }
-
   async function loadEveryone() {
     index = new RankingIndex(bank);
     passCache = createPassCache(db, index);
-    for (let afterId = ''; afterId !== undefined;) {
-      const users = await findRankedUsersAfter(db, afterId, USERS_PER_READ);
-      users.forEach(put);
-      afterId = users.at(-1)?.id;
-    }
+    for await (const users of readAllRankedUsers(db)) index.put(users);
   }
 
   async function applyChanges(changes) {
@@ -32,7 +21,7 @@ export async function openRanking({ db, bank, changeLog }) {
     if (ids.length === 0) return;
     const users = await findRankedUsers(db, ids);
     ids.forEach((id) => index.remove(id));
-    users.forEach(put);
+    index.put(users);
   }
 
   const { catchUp } = await changeLog.follow(applyChanges, loadEveryone);

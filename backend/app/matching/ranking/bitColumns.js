@@ -4,7 +4,6 @@ import { roomFor } from './withRoom.js';
 export const BLOCK_ROWS = 32;
 export const blockOf = (row) => row >> 5;
 export const laneOf = (row) => row & 31;
-export const topLane = (lanes) => 31 - Math.clz32(lanes);
 
 /** A table of bits, stored column after column. `stride` is the words that each column has. */
 export class BitColumns {
@@ -22,7 +21,9 @@ export class BitColumns {
     this.stride = roomFor(blockOf(row) + 1);
     this.words = new Int32Array(this.#columnCount * this.stride);
     for (let column = 0; column < this.#columnCount; column++) {
-      this.words.set(words.subarray(column * stride, (column + 1) * stride), column * this.stride);
+      for (let block = 0; block < stride; block++) {
+        this.words[column * this.stride + block] = words[column * stride + block];
+      }
     }
   }
 
@@ -41,13 +42,13 @@ export class BitColumns {
     }
   }
 
-  /** The lanes of a block that are set in any of `columns`. */
-  anyOf(columns, block) {
+  /** Those among the `lanes` of a block that are set in any of `columns`. */
+  inAnyOf(columns, block, lanes) {
     const { stride, words } = this;
-    let lanes = 0;
-    for (let i = 0; i < columns.length; i++) {
-      lanes |= words[(Math.imul(columns[i], stride) + block) | 0];
+    let unseen = lanes;
+    for (let i = 0; i < columns.length && unseen !== 0; i++) {
+      unseen &= ~words[(Math.imul(columns[i], stride) + block) | 0];
     }
-    return lanes;
+    return lanes ^ unseen;
   }
 }

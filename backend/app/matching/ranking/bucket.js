@@ -2,7 +2,7 @@ import { unpackProfile } from '../packedProfile.js';
 import { BitColumns, BLOCK_ROWS } from './bitColumns.js';
 import { answeredColumn, choseColumn, columnCount } from './columns.js';
 import { FACTS_WIDTH, writeFit } from './fit.js';
-import { SCORES_WIDTH, writeScores } from './scorer.js';
+import { SCORES_WIDTH, writeScores } from './patternScores.js';
 import { withRoom } from './withRoom.js';
 
 /** The members of one gender and birth year, with or without a score, in rows with no gaps. */
@@ -11,9 +11,10 @@ export class Bucket {
   numbers = new Int32Array(0);
   facts = new Int16Array(0);
   scores = new Int32Array(0);
+  answerCounts = new Uint8Array(0);
 
-  constructor({ gender, birthYear, isScored }, questionCount) {
-    this.gender = gender;
+  constructor({ genderBit, birthYear, isScored }, questionCount) {
+    this.genderBit = genderBit;
     this.birthYear = birthYear;
     this.isScored = isScored;
     this.bits = new BitColumns(columnCount(isScored ? questionCount : 0));
@@ -51,11 +52,14 @@ export class Bucket {
     moveLast(this.numbers, 1);
     moveLast(this.facts, FACTS_WIDTH);
     moveLast(this.scores, SCORES_WIDTH);
+    moveLast(this.answerCounts, 1);
     this.bits.moveRow(last, row);
     return moved;
   }
 
-  #writeProfile({ scores, codes }, row) {
+  #writeProfile({ scores, codes, answerCount }, row) {
+    this.answerCounts = withRoom(this.answerCounts, this.size);
+    this.answerCounts[row] = answerCount;
     this.scores = withRoom(this.scores, this.size * SCORES_WIDTH);
     writeScores(scores, this.scores, row);
     for (let slot = 0; slot < codes.length; slot++) {

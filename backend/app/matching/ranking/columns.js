@@ -13,7 +13,10 @@ export const EMPTY_COLUMN = 0;
 
 const OPEN_TO = EMPTY_COLUMN + 1;
 const ACCEPTS_AGE = OPEN_TO + 2 * GENDERS.length;
-const LAT_STRIP = ACCEPTS_AGE + MAX_AGE - MIN_AGE + 1;
+const AGES = MAX_AGE - MIN_AGE + 1;
+const ACCEPTS_SPAN = ACCEPTS_AGE + AGES;
+const SPAN_YEARS = 8;
+const LAT_STRIP = ACCEPTS_SPAN + Math.ceil(AGES / SPAN_YEARS);
 /** Strips of the map share columns, repeating this often. */
 export const STRIPS = 16;
 const LNG_STRIP = LAT_STRIP + STRIPS;
@@ -24,9 +27,22 @@ const COLUMNS_PER_QUESTION = 1 + SCALE_VALUES.length;
 export const openToColumn = (gender, intent) =>
   OPEN_TO + 2 * GENDERS.indexOf(gender) + (intent === 'friendship' ? 1 : 0);
 
-/** "Has this age in their range". */
-export const acceptsAgeColumn = (age) =>
-  age >= MIN_AGE && age <= MAX_AGE ? ACCEPTS_AGE + age - MIN_AGE : EMPTY_COLUMN;
+/** "Has this age in their range" and, to spare a wide range 82 writes, "has all of this span". */
+const ageColumn = (age) => ACCEPTS_AGE + age - MIN_AGE;
+const spanColumn = (age) => ACCEPTS_SPAN + Math.floor((age - MIN_AGE) / SPAN_YEARS);
+
+export function columnsOfAgeRange(ageMin, ageMax) {
+  const columns = [];
+  for (let age = ageMin; age <= ageMax;) {
+    const isWholeSpan = (age - MIN_AGE) % SPAN_YEARS === 0 && age + SPAN_YEARS - 1 <= ageMax;
+    columns.push(isWholeSpan ? spanColumn(age) : ageColumn(age));
+    age += isWholeSpan ? SPAN_YEARS : 1;
+  }
+  return columns;
+}
+
+export const columnsAccepting = (age) =>
+  age >= MIN_AGE && age <= MAX_AGE ? [spanColumn(age), ageColumn(age)] : [];
 
 /** "Is in this strip of latitude" and "of longitude". */
 export const latStripColumn = (strip) => LAT_STRIP + (strip & (STRIPS - 1));

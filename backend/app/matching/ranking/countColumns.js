@@ -1,4 +1,5 @@
 import { EMPTY_COLUMN } from './columns.js';
+import { fixedWords } from './fixedWords.js';
 
 /*
  * Counts, for the 32 members of a block at once, in how many of some columns their bit is set.
@@ -12,9 +13,9 @@ const AT_A_TIME = 8;
 
 /** Two lists can be counted, each with its own half of `starts` and of `counts`. */
 const LIST_LENGTH = 256;
-const starts = new Int32Array(2 * LIST_LENGTH);
+const starts = fixedWords(2 * LIST_LENGTH);
 /** For each list eight words, of a byte a lane: word j has lanes j, j + 8, j + 16 and j + 24. */
-const counts = new Int32Array(2 * 8);
+const counts = fixedWords(2 * 8);
 
 /** Sets the columns of list 0 or 1, in a table whose columns are `stride` words long. */
 export function chooseColumns(list, columns, stride) {
@@ -45,26 +46,26 @@ export function countColumns(list, length, words, block) {
   let thirtyTwos = 0;
   let sixtyFours = 0;
   let highest = 0;
-  for (let done = 0; done < length; done += AT_A_TIME) {
-    // The mask changes nothing, but proves that `starts` is read within its bounds.
-    const i = ((list << 8) | done) & 0x1f8;
+  const from = list * LIST_LENGTH;
+  const end = from + length;
+  for (let i = from; i < end; i += AT_A_TIME) {
     const a = words[(starts[i] + block) | 0];
-    const b = words[(starts[i + 1] + block) | 0];
+    const b = words[(starts[i | 1] + block) | 0];
     const twosA = carryOf(ones, a, b);
     ones = ones ^ a ^ b;
-    const c = words[(starts[i + 2] + block) | 0];
-    const d = words[(starts[i + 3] + block) | 0];
+    const c = words[(starts[i | 2] + block) | 0];
+    const d = words[(starts[i | 3] + block) | 0];
     const twosB = carryOf(ones, c, d);
     ones = ones ^ c ^ d;
     const foursA = carryOf(twos, twosA, twosB);
     twos = twos ^ twosA ^ twosB;
 
-    const e = words[(starts[i + 4] + block) | 0];
-    const f = words[(starts[i + 5] + block) | 0];
+    const e = words[(starts[i | 4] + block) | 0];
+    const f = words[(starts[i | 5] + block) | 0];
     const twosC = carryOf(ones, e, f);
     ones = ones ^ e ^ f;
-    const g = words[(starts[i + 6] + block) | 0];
-    const h = words[(starts[i + 7] + block) | 0];
+    const g = words[(starts[i | 6] + block) | 0];
+    const h = words[(starts[i | 7] + block) | 0];
     const twosD = carryOf(ones, g, h);
     ones = ones ^ g ^ h;
     const foursB = carryOf(twos, twosC, twosD);

@@ -1,7 +1,9 @@
 import { ageAt, dayNumber, dayNumberAt } from '#core/age.js';
+import { GENDERS } from '#core/schemas/users.js';
 import { coarsePosition, distanceKm, reachInDegrees } from '../geo.js';
 import {
-  acceptsAgeColumn,
+  columnsAccepting,
+  columnsOfAgeRange,
   latStripColumn,
   lngStripColumn,
   openToColumn,
@@ -21,13 +23,19 @@ const YEAR = 10000;
 const STRIP_DEGREES = 0.5;
 const stripOf = (degrees) => Math.floor(degrees / STRIP_DEGREES);
 
-const stripsAround = (degrees, reach) =>
-  Array.from(
-    { length: Math.min(STRIPS, stripOf(degrees + reach) - stripOf(degrees - reach) + 1) },
-    (_, offset) => stripOf(degrees - reach) + offset,
-  );
+/** Nearest first, since those often hold a whole block and spare reading the rest. */
+function stripsAround(degrees, reach) {
+  const centre = stripOf(degrees);
+  const first = Math.max(stripOf(degrees - reach), centre - STRIPS);
+  const last = Math.min(stripOf(degrees + reach), centre + STRIPS);
+  const strips = [];
+  for (let strip = first; strip <= last; strip++) strips.push(strip);
+  return strips.sort((a, b) => Math.abs(a - centre) - Math.abs(b - centre));
+}
 
 const intentsOf = ({ intent }) => (intent === 'both' ? ['relationship', 'friendship'] : [intent]);
+
+export const bitOfGender = (gender) => 1 << GENDERS.indexOf(gender);
 
 export const birthYearOf = ({ birthDate }) => Number(birthDate.slice(0, 4));
 
@@ -37,7 +45,7 @@ export function writeFit(member, { bits, facts }, row) {
   for (const gender of member.discoverable ? member.interestedIn : []) {
     for (const intent of intentsOf(member)) bits.set(openToColumn(gender, intent), row);
   }
-  for (let age = member.ageMin; age <= member.ageMax; age++) bits.set(acceptsAgeColumn(age), row);
+  for (const column of columnsOfAgeRange(member.ageMin, member.ageMax)) bits.set(column, row);
   if (member.lat === null) return;
   const { lat, lng } = member.showDistance ? member : coarsePosition(member);
   facts[row * FACTS_WIDTH + LAT] = Math.round(lat * 100);
@@ -57,47 +65,48 @@ function placeConditions(viewer) {
 
 /** Who fits one viewer at one moment, narrowed down by bucket, then by block, then by row. */
 export class Fit {
-  #viewer;
+  #centre;
+  #rangeKm;
+  #genderBits;
   #bornFrom;
   #bornUntil;
   /** Lists of columns. A member must be in at least one column of every list. */
   #conditions;
 
   constructor(viewer, now) {
-    this.#viewer = viewer;
+    this.#centre = viewer.lat === null ? null : { lat: viewer.lat, lng: viewer.lng };
+    this.#rangeKm = viewer.distanceKm;
+    this.#genderBits = viewer.interestedIn.reduce((bits, gender) => bits | bitOfGender(gender), 0);
     this.#bornFrom = dayNumberAt(now) - (viewer.ageMax + 1) * YEAR + 1;
     this.#bornUntil = dayNumberAt(now) - viewer.ageMin * YEAR;
     this.#conditions = [
       intentsOf(viewer).map((intent) => openToColumn(viewer.gender, intent)),
-      [acceptsAgeColumn(ageAt(viewer.birthDate, now))],
+      columnsAccepting(ageAt(viewer.birthDate, now)),
       ...placeConditions(viewer),
-    ].map((columns) => Int32Array.from(columns));
+    ];
   }
 
-  mayBeIn({ gender, birthYear }) {
+  mayBeIn({ genderBit, birthYear }) {
     return (
       (birthYear + 1) * YEAR > this.#bornFrom &&
       birthYear * YEAR <= this.#bornUntil &&
-      this.#viewer.interestedIn.includes(gender)
+      (genderBit & this.#genderBits) !== 0
     );
   }
 
   lanesIn({ bits }, block) {
     const conditions = this.#conditions;
     let lanes = -1;
-    for (let i = 0; i < conditions.length && lanes !== 0; i++) {
-      lanes &= bits.anyOf(conditions[i], block);
-    }
+    for (let i = 0; i < conditions.length; i++) lanes = bits.inAnyOf(conditions[i], block, lanes);
     return lanes;
   }
 
   /** What the bucket and the lanes leave open: the exact birthday and the exact distance. */
   holdsFor({ birthYear, facts }, row) {
-    const viewer = this.#viewer;
     const at = row * FACTS_WIDTH;
     const born = birthYear * YEAR + facts[at + BIRTHDAY];
     if (born < this.#bornFrom || born > this.#bornUntil) return false;
     const position = { lat: facts[at + LAT] / 100, lng: facts[at + LNG] / 100 };
-    return viewer.lat === null || distanceKm(viewer, position) <= viewer.distanceKm;
+    return this.#centre === null || distanceKm(this.#centre, position) <= this.#rangeKm;
   }
 }

@@ -1,23 +1,21 @@
 import { unpackProfile } from '../packedProfile.js';
 import { isFormed } from '../scoring.js';
-import { BLOCK_ROWS, blockOf, laneOf, topLane } from './bitColumns.js';
+import { BLOCK_ROWS, blockOf, laneOf } from './bitColumns.js';
 import { Bucket } from './bucket.js';
 import { MOST_COLUMNS } from './countColumns.js';
-import { birthYearOf, Fit } from './fit.js';
+import { birthYearOf, bitOfGender, Fit } from './fit.js';
 import { MemberNumbers, NOBODY } from './memberNumbers.js';
 import { Scorer } from './scorer.js';
 import { NO_SCORE, Shortlist } from './shortlist.js';
 import { withRoom } from './withRoom.js';
 
-const scorerFor = (viewer) => (isFormed(viewer) ? new Scorer(unpackProfile(viewer)) : null);
-
 /**
  * Every onboarded member, in memory, for exact ranking.
  *
  * A member has a number (memberNumbers.js) and one row in one bucket (bucket.js). A row is a bit in
- * each of many columns (columns.js), the pattern scores (scorer.js) and three facts (fit.js), all
+ * each of many columns (columns.js), the pattern scores (patternScores.js) and three facts (fit.js), all
  * in flat arrays. Ranking skips the buckets that cannot fit and reads the rest in blocks of 32 rows:
- * who fits, then their scores, of which the best go on a shortlist (shortlist.js).
+ * who fits, then their scores (scorer.js), of which the best go on a shortlist (shortlist.js).
  *
  * Members are given as `{ id, discoverable, birthDate, intent, gender, interestedIn, ageMin,
  * ageMax, distanceKm, showDistance, lat, lng, packedProfile, answerCount }`.
@@ -38,15 +36,18 @@ export class RankingIndex {
     }
   }
 
-  /** Adds the member, or replaces what was known of them. */
-  put(member) {
-    const number = this.numberOf(member.id);
-    this.#vacate(number);
-    const place = this.#bucketPlaceFor(member);
-    this.#bucketOf = withRoom(this.#bucketOf, number + 1);
-    this.#rowOf = withRoom(this.#rowOf, number + 1);
-    this.#bucketOf[number] = place;
-    this.#rowOf[number] = this.#buckets[place - 1].add(number, member);
+  /** Adds distinct members, or replaces what was known of them. */
+  put(members) {
+    // Bucket by bucket, since neighbouring rows share their words and these are then still cached.
+    const arrivals = members.map((member) => ({ member, place: this.#bucketPlaceFor(member) }));
+    for (const { member, place } of arrivals.sort((a, b) => a.place - b.place)) {
+      const number = this.numberOf(member.id);
+      this.#vacate(number);
+      this.#bucketOf = withRoom(this.#bucketOf, number + 1);
+      this.#rowOf = withRoom(this.#rowOf, number + 1);
+      this.#bucketOf[number] = place;
+      this.#rowOf[number] = this.#buckets[place - 1].add(number, member);
+    }
   }
 
   remove(id) {
@@ -66,17 +67,17 @@ export class RankingIndex {
     const search = {
       viewerNumber: this.#numbers.find(viewer.id),
       fit: new Fit(viewer, now),
-      shortlist: new Shortlist({ viewerId: viewer.id, limit, after }),
+      shortlist: new Shortlist({ viewerId: viewer.id, limit, after, numbers: this.#numbers }),
       isLeftOut,
     };
-    const scorer = scorerFor(viewer);
+    const scorer = this.#scorerFor(viewer);
     const buckets = this.#buckets.filter((bucket) => search.fit.mayBeIn(bucket));
     for (const bucket of buckets) {
-      if (scorer && bucket.isScored) this.#scan(bucket, scorer, search);
+      if (scorer && bucket.isScored) this.#scanScored(bucket, scorer, search);
     }
     if (search.shortlist.leastScore === NO_SCORE) {
       for (const bucket of buckets) {
-        if (!scorer || !bucket.isScored) this.#scan(bucket, null, search);
+        if (!scorer || !bucket.isScored) this.#scanUnscored(bucket, search);
       }
     }
     return search.shortlist.members();
@@ -84,7 +85,7 @@ export class RankingIndex {
 
   /** A function from a member's id to their score with the viewer, or null if there is none. */
   compatibilityWith(viewer) {
-    const scorer = scorerFor(viewer);
+    const scorer = this.#scorerFor(viewer);
     return (id) => {
       const number = this.#numbers.find(id);
       const bucket = this.#bucketHolding(number);
@@ -92,51 +93,57 @@ export class RankingIndex {
       const row = this.#rowOf[number];
       scorer.enter(bucket);
       scorer.scoreBlock(blockOf(row), 1 << laneOf(row), 0);
-      return scorer.scores[laneOf(row)];
+      return scorer.scores[0];
     };
   }
 
   /** The ids of all others who score at least `least` with the viewer, whether or not they fit. */
   compatibleWith(viewer, least) {
-    const scorer = scorerFor(viewer);
+    const scorer = this.#scorerFor(viewer);
     const ids = [];
     for (const bucket of this.#buckets.filter(({ isScored }) => scorer && isScored)) {
       scorer.enter(bucket);
       for (let block = 0; block < bucket.blockCount; block++) {
-        const lanes = scorer.scoreBlock(block, bucket.lanesOf(block), least);
-        for (let left = lanes; left !== 0; left ^= 1 << topLane(left)) {
-          ids.push(this.#numbers.idOf(bucket.numbers[block * BLOCK_ROWS + topLane(left)]));
-        }
+        const kept = scorer.scoreBlock(block, bucket.lanesOf(block), least);
+        for (let i = 0; i < kept; i++) ids.push(this.#numbers.idOf(bucket.numbers[scorer.rows[i]]));
       }
     }
     return ids.filter((id) => id !== viewer.id);
   }
 
-  #scan(bucket, scorer, search) {
+  #scorerFor(viewer) {
+    return isFormed(viewer) ? new Scorer(unpackProfile(viewer), this.#questionCount) : null;
+  }
+
+  #scanScored(bucket, scorer, search) {
     const { fit, shortlist } = search;
     const { blockCount } = bucket;
-    scorer?.enter(bucket);
+    scorer.enter(bucket);
     for (let block = 0; block < blockCount; block++) {
-      let lanes = fit.lanesIn(bucket, block);
-      if (scorer && lanes !== 0) {
-        lanes = scorer.scoreBlock(block, lanes, Math.max(0, shortlist.leastScore));
-      }
-      for (; lanes !== 0; lanes ^= 1 << topLane(lanes)) {
-        const lane = topLane(lanes);
-        const score = scorer ? scorer.scores[lane] : NO_SCORE;
-        this.#consider(bucket, block * BLOCK_ROWS + lane, score, search);
+      const lanes = fit.lanesIn(bucket, block);
+      if (lanes === 0) continue;
+      const kept = scorer.scoreBlock(block, lanes, Math.max(0, shortlist.leastScore));
+      for (let i = 0; i < kept; i++)
+        this.#consider(bucket, scorer.rows[i], scorer.scores[i], search);
+    }
+  }
+
+  #scanUnscored(bucket, search) {
+    for (let block = 0; block < bucket.blockCount; block++) {
+      const lanes = search.fit.lanesIn(bucket, block);
+      for (let lane = 0; lanes !== 0 && lane < BLOCK_ROWS; lane++) {
+        if ((lanes >>> lane) & 1)
+          this.#consider(bucket, block * BLOCK_ROWS + lane, NO_SCORE, search);
       }
     }
   }
 
-  /** The dear tests, which few rows reach. */
+  /** The dear tests, which few rows reach when there are scores to go by. */
   #consider(bucket, row, score, { viewerNumber, fit, shortlist, isLeftOut }) {
     const number = bucket.numbers[row];
-    if (number === viewerNumber || isLeftOut(number)) return;
     const merit = shortlist.meritOf(score, this.#numbers.hashOf(number));
-    if (shortlist.mayTake(merit) && fit.holdsFor(bucket, row)) {
-      shortlist.offer(this.#numbers.idOf(number), score, merit);
-    }
+    if (!shortlist.mayTake(merit) || number === viewerNumber || isLeftOut(number)) return;
+    if (fit.holdsFor(bucket, row)) shortlist.offer(number, score, merit);
   }
 
   #bucketHolding(number) {
@@ -155,11 +162,11 @@ export class RankingIndex {
 
   #bucketPlaceFor(member) {
     const kind = {
-      gender: member.gender,
+      genderBit: bitOfGender(member.gender),
       birthYear: birthYearOf(member),
       isScored: isFormed(member),
     };
-    const key = `${kind.gender} ${kind.birthYear} ${kind.isScored}`;
+    const key = (kind.birthYear << 8) | (kind.genderBit << 1) | kind.isScored;
     if (!this.#bucketPlaces.has(key)) {
       this.#bucketPlaces.set(key, this.#buckets.push(new Bucket(kind, this.#questionCount)));
     }

@@ -38,7 +38,7 @@ const someone = (number, fields) => ({
 
 function indexOf(members, questionCount = 20) {
   const index = new RankingIndex(bankOf(questionCount));
-  members.forEach((member) => index.put(member));
+  index.put(members);
   return index;
 }
 
@@ -107,8 +107,11 @@ const anyMember = (centre, questionCount) =>
         intent: mostly(fc.constant('both'), fc.constantFrom(...INTENTS)),
         gender: fc.constantFrom(...GENDERS),
         interestedIn: mostly(fc.constant(GENDERS), fc.subarray(GENDERS, { minLength: 1 })),
-        ageMin: mostly(fc.constant(18), fc.constantFrom(23, 27)),
-        ageMax: mostly(fc.constant(99), fc.constantFrom(27, 30, 31)),
+        ageMin: mostly(fc.constant(18), fc.integer({ min: 19, max: 31 })),
+        ageMax: mostly(
+          fc.constant(99),
+          fc.oneof(fc.integer({ min: 26, max: 34 }), fc.constant(98)),
+        ),
         distanceKm: mostly(fc.integer({ min: 60, max: 200 }), fc.integer({ min: 1, max: 60 })),
         showDistance: fc.boolean(),
       }),
@@ -137,7 +140,7 @@ function replay({ questionCount, changes }) {
   const members = new Map();
   for (const { put, remove } of changes) {
     if (put) {
-      index.put(put);
+      index.put([put]);
       members.set(put.id, put);
     } else {
       index.remove(remove);
@@ -192,6 +195,29 @@ describe('after any sequence of changes', () => {
       { numRuns: 25 },
     );
   });
+});
+
+test('a bank with more questions than the index can count is refused', () => {
+  expect(() => new RankingIndex(bankOf(256))).toThrow('at most 255 questions');
+});
+
+test('buckets of many blocks equal a plain scan while members leave and return', () => {
+  const members = fc
+    .sample(anyProfile(155), 400)
+    .map((profile, number) => someone(number, { ...profile, ageMin: 18 + (number % 20) }));
+  const index = indexOf(members, 155);
+  members.forEach(({ id }, number) => number % 3 && index.remove(id));
+  index.put(members.filter((_, number) => number % 3 === 1));
+  const present = members.filter((_, number) => number % 3 < 2);
+  for (const viewer of present.slice(0, 30)) {
+    const expected = plainScan({ viewer, members: present, now: NOW });
+    expect(everyPage(index, { viewer })).toEqual(expected);
+    expect(index.compatibleWith(viewer, 0)).toHaveLength(
+      viewer.answerCount < 20
+        ? 0
+        : present.filter(({ answerCount }) => answerCount >= 20).length - 1,
+    );
+  }
 });
 
 test('a removed or unknown member has no score', () => {

@@ -1,130 +1,111 @@
 import { PATTERNS } from '#core/patterns.js';
 import { compatibilityFrom } from '../compatibility.js';
-import { BLOCK_ROWS, topLane } from './bitColumns.js';
+import { BLOCK_ROWS } from './bitColumns.js';
 import { answeredColumn, choseColumn } from './columns.js';
 import { chooseColumns, countColumns, countIn } from './countColumns.js';
+import { fixedWords } from './fixedWords.js';
+import { chooseScores, findDifferences, viewerScores } from './patternScores.js';
 
 /*
- * The hot loop, with countColumns.js. Two habits make it fast: `| 0` and Math.imul tell the engine
- * that a result fits 32 bits, and the viewer's side sits in arrays fixed to the module, whose
- * address and length the engine compiles in. Scoring never waits, so viewers take turns with them.
+ * The hot loops are here, in countColumns.js and in patternScores.js. Three habits make them fast:
+ * - Several short loops beat one long one, because the processor overlaps their rounds.
+ * - `| 0` and Math.imul tell the engine that a result fits 32 bits, which spares it a check.
+ * - Working arrays are fixed to the module. Scoring never waits, so viewers can take turns.
  */
 
-/** A row of scores is eight words of four pattern scores, one byte being spare, then their total. */
-const TOTAL = 8;
-const WIDTH = TOTAL + 1;
-export const SCORES_WIDTH = WIDTH;
+/** The two lists of columns that are counted. */
+const QUESTIONS = 0;
+const ANSWERS = 1;
 
-/** Adds the scores to a row that has none. */
-export function writeScores(scores, words, row) {
-  for (let pattern = 0; pattern < scores.length; pattern++) {
-    words[row * WIDTH + (pattern >> 2)] |= scores[pattern] << (8 * (pattern % 4));
-    words[row * WIDTH + TOTAL] += scores[pattern];
+/** The members of the block in hand. */
+const rows = fixedWords(BLOCK_ROWS);
+const differences = fixedWords(BLOCK_ROWS);
+/** For each, the common questions times 256 plus the identical answers. */
+const tallies = fixedWords(BLOCK_ROWS);
+
+function listLanes({ answerCounts }, firstRow, lanes, countsUnanswered) {
+  let count = 0;
+  for (let left = lanes | 0; left !== 0; left &= (left - 1) | 0) {
+    const lane = 31 - Math.clz32(left & (-left | 0));
+    const row = (firstRow + lane) | 0;
+    const counted = countIn(QUESTIONS, lane);
+    const common = countsUnanswered ? answerCounts[row] - counted : counted;
+    rows[count] = row;
+    tallies[count++] = (common << 8) | countIn(ANSWERS, lane);
   }
+  return count;
 }
 
-const TOP_BITS = 0x80808080 | 0;
-const EVEN_BYTES = 0x00ff00ff;
-
-/** max(a - b, 0) in each of four bytes. `a` has its top bits set, for each byte to borrow from. */
-const excesses = (a, b) => {
-  const remainders = (a - b) | 0;
-  const unborrowed = remainders & TOP_BITS;
-  return remainders & (unborrowed - (unborrowed >>> 7));
-};
-
-const inHalves = (bytes) => (bytes & EVEN_BYTES) + ((bytes >>> 8) & EVEN_BYTES);
-
-/** The two lists of columns: the questions that the viewer answered, and the answers given. */
-const COMMON = 0;
-const IDENTICAL = 1;
+const scoreOf = (difference, tally) => compatibilityFrom(difference, tally >> 8, tally & 0xff);
 
 /**
- * For a score to reach and a count of common and identical answers, the smallest difference above
- * 0 that falls short, or 0 until it is first needed. Looking it up is cheaper than dividing.
+ * For a score to reach and a tally, the smallest difference above 0 that falls short, or 0 until
+ * it is first needed. Looking it up rules most members out without a division.
  */
 const CEILINGS = new Int16Array(101 << 16);
 
-const ceilingKey = (least, lane) =>
-  (least << 16) | (countIn(COMMON, lane) << 8) | countIn(IDENTICAL, lane);
-
-function findCeiling(least, common, identical) {
+function findCeiling(least, tally) {
   let low = 1;
   let high = 100 * PATTERNS.length + 1;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (compatibilityFrom(middle, common, identical) < least) high = middle;
+    if (scoreOf(middle, tally) < least) high = middle;
     else low = middle + 1;
   }
   return low;
 }
 
-const own = new Int32Array(WIDTH);
-const differences = new Int32Array(BLOCK_ROWS);
-
-/** Finds each lane's summed difference in scores, and drops those known to fall short of `least`. */
-function hopefulLanes(words, firstRow, lanes, least) {
-  let hopeful = 0;
-  for (let left = lanes | 0; left !== 0; left &= (left - 1) | 0) {
-    const lane = (31 - Math.clz32(left & (-left | 0))) & 31;
-    const at = Math.imul((firstRow + lane) | 0, WIDTH);
-    const a = excesses(own[0], words[at]) + excesses(own[1], words[(at + 1) | 0]);
-    const b = excesses(own[2], words[(at + 2) | 0]) + excesses(own[3], words[(at + 3) | 0]);
-    const c = excesses(own[4], words[(at + 4) | 0]) + excesses(own[5], words[(at + 5) | 0]);
-    const d = excesses(own[6], words[(at + 6) | 0]) + excesses(own[7], words[(at + 7) | 0]);
-    const halves = inHalves(a | 0) + inHalves(b | 0) + inHalves(c | 0) + inHalves(d | 0);
-    const ownExcess = (halves & 0xffff) + (halves >>> 16);
-    // The member's excess over the viewer follows from the viewer's and the two totals.
-    const difference = (2 * ownExcess - own[TOTAL] + words[(at + TOTAL) | 0]) | 0;
-    const ceiling = CEILINGS[ceilingKey(least, lane)];
-    if (difference >= ceiling && ceiling !== 0) continue;
-    differences[lane] = difference;
-    hopeful |= 1 << lane;
+function keepReaching(count, least, kept) {
+  let keptCount = 0;
+  for (let i = 0; i < count; i++) {
+    const ceiling = (CEILINGS[(least << 16) | tallies[i]] ||= findCeiling(least, tallies[i]));
+    if (differences[i] >= ceiling) continue;
+    const score = scoreOf(differences[i], tallies[i]);
+    if (score < least) continue;
+    kept.rows[keptCount] = rows[i];
+    kept.scores[keptCount++] = score;
   }
-  return hopeful;
+  return keptCount;
 }
 
 /** Scores one viewer's profile against blocks of members. */
 export class Scorer {
-  /** By lane, for the lanes that `scoreBlock` last returned. */
+  /** Whom `scoreBlock` last kept. */
+  rows = new Int32Array(BLOCK_ROWS);
   scores = new Int32Array(BLOCK_ROWS);
-  #own = new Int32Array(WIDTH).fill(TOP_BITS, 0, TOTAL);
-  #answered = [];
-  #chosen = [];
+  #patternScores;
+  #questions;
+  #answers;
+  /** When the viewer left fewer questions than they answered, those are counted and subtracted. */
+  #countsUnanswered;
   #bucket = null;
 
-  constructor({ scores, codes }) {
-    writeScores(scores, this.#own, 0);
-    codes.forEach((code, slot) => {
-      if (code === 0) return;
-      this.#answered.push(answeredColumn(slot));
-      this.#chosen.push(choseColumn(slot, code));
-    });
+  constructor({ scores, codes }, questionCount) {
+    const answered = [];
+    const unanswered = [];
+    for (let slot = 0; slot < questionCount; slot++)
+      (codes[slot] ? answered : unanswered).push(slot);
+    this.#patternScores = viewerScores(scores);
+    this.#countsUnanswered = unanswered.length < answered.length;
+    this.#questions = (this.#countsUnanswered ? unanswered : answered).map(answeredColumn);
+    this.#answers = answered.map((slot) => choseColumn(slot, codes[slot]));
   }
 
   /** Comes before `scoreBlock`, with no wait between the two. */
   enter(bucket) {
     this.#bucket = bucket;
-    own.set(this.#own);
-    chooseColumns(COMMON, this.#answered, bucket.bits.stride);
-    chooseColumns(IDENTICAL, this.#chosen, bucket.bits.stride);
+    chooseScores(this.#patternScores);
+    chooseColumns(QUESTIONS, this.#questions, bucket.bits.stride);
+    chooseColumns(ANSWERS, this.#answers, bucket.bits.stride);
   }
 
-  /** Those among the `lanes` of a block who score `least` or more. */
+  /** Keeps those among the `lanes` of a block who score `least` or more, and tells how many. */
   scoreBlock(block, lanes, least) {
-    const { bits, scores } = this.#bucket;
-    countColumns(COMMON, this.#answered.length, bits.words, block);
-    countColumns(IDENTICAL, this.#chosen.length, bits.words, block);
-    const hopeful = hopefulLanes(scores, block * BLOCK_ROWS, lanes, least);
-    let kept = 0;
-    for (let left = hopeful; left !== 0; left ^= 1 << topLane(left)) {
-      const lane = topLane(left);
-      const common = countIn(COMMON, lane);
-      const identical = countIn(IDENTICAL, lane);
-      CEILINGS[ceilingKey(least, lane)] ||= findCeiling(least, common, identical);
-      this.scores[lane] = compatibilityFrom(differences[lane], common, identical);
-      if (this.scores[lane] >= least) kept |= 1 << lane;
-    }
-    return kept;
+    const bucket = this.#bucket;
+    countColumns(QUESTIONS, this.#questions.length, bucket.bits.words, block);
+    countColumns(ANSWERS, this.#answers.length, bucket.bits.words, block);
+    const count = listLanes(bucket, block * BLOCK_ROWS, lanes, this.#countsUnanswered);
+    findDifferences(bucket.scores, rows, count, differences);
+    return keepReaching(count, least, this);
   }
 }

@@ -5,8 +5,6 @@ export const NO_SCORE = -1;
 
 const TIES = 2 ** 31;
 
-const comesBefore = (a, b) => a.merit > b.merit || (a.merit === b.merit && a.id < b.id);
-
 /**
  * The best `limit` members so far that come after `after`. A member's merit is their score and then
  * their place among ties, in one number. Ties are shuffled by the two ids alone, so the order lasts,
@@ -20,8 +18,10 @@ export class Shortlist {
   #limit;
   #viewerHash;
   #after;
+  #numbers;
 
-  constructor({ viewerId, limit, after }) {
+  constructor({ viewerId, limit, after, numbers }) {
+    this.#numbers = numbers;
     this.#limit = limit;
     this.#viewerHash = hashOfId(viewerId);
     this.#after = after
@@ -37,12 +37,13 @@ export class Shortlist {
     return merit >= this.#leastMerit && merit <= this.#after.merit;
   }
 
-  offer(id, score, merit) {
-    const entry = { id, score, merit };
-    if (!comesBefore(this.#after, entry)) return;
+  /** Takes a member whom `mayTake` let through. */
+  offer(number, score, merit) {
+    if (merit === this.#after.merit && this.#numbers.idOf(number) <= this.#after.id) return;
+    const entry = { number, score, merit };
     const entries = this.#entries;
     let place = entries.length;
-    for (; place > 0 && comesBefore(entry, entries[place - 1]); place--) {
+    for (; place > 0 && this.#comesBefore(entry, entries[place - 1]); place--) {
       entries[place] = entries[place - 1];
     }
     entries[place] = entry;
@@ -54,9 +55,14 @@ export class Shortlist {
   }
 
   members() {
-    return this.#entries.map(({ id, score }) => ({
-      id,
+    return this.#entries.map(({ number, score }) => ({
+      id: this.#numbers.idOf(number),
       compatibility: score === NO_SCORE ? null : score,
     }));
+  }
+
+  #comesBefore(a, b) {
+    if (a.merit !== b.merit) return a.merit > b.merit;
+    return this.#numbers.idOf(a.number) < this.#numbers.idOf(b.number);
   }
 }
