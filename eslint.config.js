@@ -45,6 +45,8 @@ export default defineConfig(
       'import/no-unresolved': 'off',
     },
   },
+  // Every text on screen comes from a translation key.
+  { files: ['mobile/src/**/*.js'], ignores: TESTS, rules: { 'react/jsx-no-literals': 'error' } },
   {
     files: ['mobile/**/*.test.js', 'mobile/tests/**', 'mobile/*.config.js'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
