@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import { CODE_LENGTH } from '../limits.js';
-import { failsAs, id } from './common.js';
+import { failsAs, id, plainCharacters } from './common.js';
 
 const address = z.email({ pattern: z.regexes.html5Email }).max(254);
 
 export const email = z
   .string()
-  .overwrite((text) => text.trim().toLowerCase())
+  .overwrite((text) => plainCharacters(text).toLowerCase())
   .refine(
     (text) => address.safeParse(text).success && /@.+\./.test(text),
     failsAs('invalidEmail', 'Enter an e-mail address like name@example.com.'),
@@ -16,7 +16,7 @@ export const email = z
 const code = z
   .string()
   .max(64)
-  .overwrite((text) => text.normalize('NFKC').replace(/[\s-]/g, ''));
+  .overwrite((text) => plainCharacters(text).replace(/[\s\p{Pd}]/gu, ''));
 
 export const sixDigitCode = code.refine(
   (text) => new RegExp(`^\\d{${CODE_LENGTH}}$`).test(text),

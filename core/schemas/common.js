@@ -7,12 +7,28 @@ import * as z from 'zod';
 export const failsAs = (code, message, values) => ({ error: message, params: { code, values } });
 
 // Control characters other than line breaks and tabs, text-direction overrides and stray surrogates.
-const UNPRINTABLE = /[^\P{Cc}\n\t]|[\u202A-\u202E\u2066-\u2069\uFEFF]|\p{Cs}/gu;
+const UNPRINTABLE = /[^\P{Cc}\n\t]|[\u202A-\u202E\u2066-\u2069]|\p{Cs}/gu;
 
-export const cleanText = (text) =>
-  text.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').normalize('NFC').trim();
+// Soft hyphens, zero-width spaces and fillers, which pasted text brings along unseen.
+const STOWAWAYS = /[\u00AD\u200B\u2060\u3164\uFEFF\uFFA0]/g;
 
-const cleanLine = (text) => cleanText(text.replace(/\s+/g, ' ')).replace(/ +/g, ' ');
+// Joiners and selectors belong inside words and emoji, but show nothing on their own.
+const SHOWS_SOMETHING = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+export function cleanText(typed) {
+  const text = typed.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').replace(STOWAWAYS, '');
+  return SHOWS_SOMETHING.test(text) ? text.normalize('NFC').trim() : '';
+}
+
+const cleanLine = (text) =>
+  cleanText(text.replace(STOWAWAYS, '').replace(/\s+/g, ' ')).replace(/ +/g, ' ');
+
+/** For addresses, codes and dates: full-width forms become plain, and unseen marks go. */
+export const plainCharacters = (text) =>
+  text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
 
 export const countCharacters = (text) => [...text].length;
 

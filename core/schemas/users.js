@@ -9,7 +9,7 @@ import {
 } from '../limits.js';
 import { AREAS, PATTERN_IDS } from '../patterns.js';
 import { DISTANCE_BANDS } from '../place.js';
-import { failsAs, id, time, typedText, uniqueList } from './common.js';
+import { failsAs, id, plainCharacters, time, typedText, uniqueList } from './common.js';
 
 export const INTENTS = ['relationship', 'friendship', 'both'];
 export const GENDERS = ['woman', 'man', 'nonbinary'];
@@ -18,7 +18,7 @@ const calendarDate = z.iso.date();
 
 const birthDate = z
   .string()
-  .trim()
+  .overwrite(plainCharacters)
   .refine((text) => calendarDate.safeParse(text).success && text >= '1900', {
     ...failsAs('invalidDate', 'Enter a real date of birth.'),
     abort: true,

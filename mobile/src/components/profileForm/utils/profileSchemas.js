@@ -1,10 +1,11 @@
 import * as z from 'zod';
+import { plainCharacters } from '#core/schemas/common.js';
 import { adultBirthDate, profileInput } from '#core/schemas/users.js';
 
 /** `{ day, month, year }` as typed, to `YYYY-MM-DD`. A two-digit year stays invalid. */
 export function joinDate({ day, month, year }) {
-  const digits = (text) => text.normalize('NFKC').trim();
-  return [digits(year), digits(month).padStart(2, '0'), digits(day).padStart(2, '0')].join('-');
+  const twoDigits = (text) => plainCharacters(text).padStart(2, '0');
+  return [plainCharacters(year), twoDigits(month), twoDigits(day)].join('-');
 }
 
 export const checkBirthDate = (parts, now = Date.now()) =>
