@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY } from '#core/time.js';
+import { caughtUp, joinLive } from './support/chat.js';
 import { connect } from './support/client.js';
 import { sharedServer } from './support/server.js';
 
@@ -102,6 +103,23 @@ describe('blocks', () => {
 
     await a.delete(`/blocks/${b.id}`);
     expect((await b.get(`/users/${a.id}`)).relation.state).toBe('none');
+  });
+
+  test("a stranger's socket never hears who blocked them, and a connection's hears once", async () => {
+    const [blocker, stranger, friend] = await Promise.all([
+      server.join(),
+      joinLive(server),
+      joinLive(server),
+    ]);
+    await connect(friend, blocker);
+    await caughtUp(friend);
+    const heard = friend.socket.all('connection:changed').length;
+    for (const member of [stranger, friend, friend]) {
+      await blocker.put(`/blocks/${member.id}`);
+      await caughtUp(member);
+    }
+    expect(JSON.stringify(stranger.socket.frames)).not.toContain(blocker.id);
+    expect(friend.socket.all('connection:changed')).toHaveLength(heard + 1);
   });
 
   test('a block that races an accept leaves no connection', async () => {

@@ -30,10 +30,8 @@ const stateOf = (ctx, { state, ...connection }) => ({
   state: state === 'declined' && isMine(ctx, connection) ? 'pending' : state,
 });
 
-/** Tells the log that two members' standing changed, and the apps of those who may know of it. */
+/** Tells the apps of those who may know of it that two members' standing changed. */
 export function announcePair(ctx, otherId, { silently = false } = {}) {
-  const ids = [ctx.viewer.id, otherId];
-  ctx.emit('pair:changed', { ids });
   pushLive(ctx, [ctx.viewer.id], 'connection:changed', { userId: otherId });
   if (!silently) pushLive(ctx, [otherId], 'connection:changed', { userId: ctx.viewer.id });
 }
@@ -135,9 +133,12 @@ export async function declineRequest(ctx, id) {
 
 /** Ends whatever is open between the viewer and another member. The caller holds the pair's lock. */
 export async function disconnect(ctx, otherId) {
-  await updateConnectionsBetween(ctx.db, [ctx.viewer.id, otherId], { state: 'removed' });
-  await endGamesBetween(ctx.db, [ctx.viewer.id, otherId]);
-  announcePair(ctx, otherId);
+  const { db, viewer, now } = ctx;
+  // With nothing open on their side, an event would only tell a stranger who blocked them.
+  const silently = !(await findOpenConnection(db, otherId, viewer.id, now));
+  await updateConnectionsBetween(db, [viewer.id, otherId], { state: 'removed' });
+  await endGamesBetween(db, [viewer.id, otherId]);
+  announcePair(ctx, otherId, { silently });
 }
 
 /** Cancels the viewer's request or removes a connection. On an incoming request it declines. */
