@@ -1,5 +1,7 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { checkSafeToListen, readConfig } from '../app/config.js';
+import { encodeCursor } from '../app/models/paging.js';
+import { connect } from './support/client.js';
 import { sharedServer, startServer } from './support/server.js';
 
 const server = sharedServer();
@@ -51,6 +53,16 @@ describe('requests', () => {
     expect(await member.refusal('GET', '/users/%E0%A4%A')).toBe('400 invalidInput');
     expect(await member.refusal('GET', '/users/a%00b')).toBe('400 invalidInput');
     expect(await member.refusal('GET', '/connections?cursor=abc')).toBe('400 invalidCursor');
+  });
+
+  test("a cursor beyond a column's range, such as another list's, is no server error", async () => {
+    const [a, b] = [await server.join(), await server.join()];
+    const { conversationId } = await connect(a, b);
+    const cursor = encodeCursor([server.now(), a.id]);
+    expect(await a.get(`/conversations/${conversationId}/messages?cursor=${cursor}`)).toEqual({
+      items: [],
+      nextCursor: null,
+    });
   });
 
   test('the OpenAPI description is generated from the schemas', async () => {

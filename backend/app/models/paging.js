@@ -24,7 +24,9 @@ export async function readPage(query, { cursor, by, order = 'desc' }) {
   const [first, second] = by;
   if (cursor) {
     const key = sql`(${sql.ref(first)}, ${sql.ref(second)})`;
-    const last = sql`(${sql.join(decodeCursor(cursor, numberThenId))})`;
+    const [number, tieBreaker] = decodeCursor(cursor, numberThenId);
+    // PostgreSQL would take the number for the column's type, which may be too small for it.
+    const last = sql`(cast(${number} as bigint), ${tieBreaker})`;
     query = query.where(key, order === 'desc' ? '<' : '>', last);
   }
   const rows = await query
