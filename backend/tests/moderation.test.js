@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { setRole } from '../app/services/safety/moderation.js';
-import { chattingPair, joinLive, sendMessage } from './support/chat.js';
+import { caughtUp, chattingPair, joinLive, sendMessage } from './support/chat.js';
 import { connect, PROFILE } from './support/client.js';
-import { comment, share } from './support/posts.js';
+import { changeStanding, comment, react, share } from './support/posts.js';
 import { caseOn, decide, joinModerator, report } from './support/safety.js';
 import { sharedServer } from './support/server.js';
 
@@ -99,6 +99,21 @@ describe('reports', () => {
     expect(replies.filter(({ status }) => status === 429)).toHaveLength(1);
     const [first, second] = await moderator.pages('/moderation/reports');
     expect([first.items.length, second.items.length > 0]).toEqual([20, true]);
+  });
+
+  test("a held stranger's reaction or comment rings nobody, while a held connection's does", async () => {
+    const [author, stranger, friend] = [await joinLive(server), ...(await members(2))];
+    await connect(friend, author);
+    const post = await share(author);
+    for (const member of [stranger, friend]) await changeStanding(server, member, { held: true });
+    await react(stranger, post);
+    await comment(stranger, post);
+    await comment(friend, post);
+    await caughtUp(author);
+    expect(author.socket.all('notification:new').map(({ kind }) => kind)).toEqual([
+      'connectionRequest',
+      'comment',
+    ]);
   });
 
   test('an underage report holds a member from strangers, and comes first, until a decision', async () => {

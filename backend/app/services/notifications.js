@@ -13,6 +13,7 @@ import {
   tallyActs,
 } from '../models/notifications.js';
 import { findVisibleUsers } from '../models/users.js';
+import { areConnected } from '../models/visibility/members.js';
 import { newId } from '../secrets.js';
 import { pushLive } from './live.js';
 import { loadMembers } from './members.js';
@@ -39,6 +40,7 @@ export async function notify(ctx, news) {
   if (userId === actorId) return;
   const [recipient] = await findVisibleUsers(db, actorId, [userId]);
   if (!recipient || recipient.notify[TOPIC_OF_KIND[kind]] === false) return;
+  if (ctx.viewer.held && !(await areConnected(db, actorId, userId))) return;
   // Tapping a heart on and off must not ring each time.
   if (kind === 'reaction' && (await setWithdrawn(db, actOf(news), false))) {
     return announceChange(ctx, [userId]);
