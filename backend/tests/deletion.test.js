@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 import { DAY } from '#core/time.js';
+import { findUser } from '../app/models/users.js';
 import { sendMessage } from './support/chat.js';
 import { connect, PROFILE } from './support/client.js';
 import { playRound, startRound } from './support/games.js';
@@ -126,6 +127,32 @@ describe('deleting an account', () => {
     await server.runJobs();
     expect(await placesHolding([...marks, own.id])).toEqual([]);
   });
+
+  test("a purged member's several reports on a post still count as one", async () => {
+    const [author, leaver, other] = await Promise.all([1, 2, 3].map(() => server.join()));
+    const post = await share(author);
+    for (const reason of ['spam', 'fake']) await report(leaver, 'post', post, reason);
+    await leaver.delete('/account');
+    await after(DAY + 1);
+    await report(other, 'post', post);
+    expect((await other.send('GET', `/posts/${post.id}`)).status).toBe(200);
+  });
+
+  test.each(['suspended', 'let back in'])(
+    'stands when the member is %s at that moment',
+    async (move) => {
+      const moderator = await joinModerator(server);
+      for (let round = 0; round < 3; round++) {
+        const member = await server.join();
+        await report(moderator, 'user', member);
+        const suspend = () => decide(moderator, 'user', member, 'suspend');
+        const lift = () => moderator.send('DELETE', `/moderation/suspensions/${member.id}`);
+        if (move !== 'suspended') await suspend();
+        await Promise.all([move === 'suspended' ? suspend() : lift(), member.delete('/account')]);
+        expect((await findUser(server.db, member.id)).status).toBe('deleted');
+      }
+    },
+  );
 
   test('does not lift a suspension', async () => {
     const [member, moderator] = [await server.join(), await joinModerator(server)];

@@ -7,7 +7,7 @@ export async function up(db) {
   const index = (name, on, columns) => db.schema.createIndex(name).on(on).columns(columns);
 
   const steps = [
-    // `counts` is 0 for a reporter who was dismissed on this target before.
+    // `counts` is 1 for a reporter's first report on a target, so each counts once.
     // `expiresAt` is set when the subject deletes their account.
     table('reports')
       .addColumn('id', id, (column) => column.primaryKey())

@@ -10,7 +10,7 @@ import { changeUser } from '../accounts.js';
 import { ban } from '../bans.js';
 import { transact } from '../context.js';
 import { endSessions } from '../sessions.js';
-import { evidenceExpiry } from './reports.js';
+import { evidenceExpiry, lockSubject } from './reports.js';
 
 /** Long enough for every server to hear of the deletion, and for a last message to be reported. */
 const PURGE_DELAY = DAY;
@@ -18,6 +18,7 @@ const PURGE_DELAY = DAY;
 /** Hides the member and frees their ways of signing in at once. The purge takes the rest. */
 export async function deleteAccount(ctx) {
   const { db, viewer, now } = ctx;
+  await lockSubject(ctx, viewer.id);
   const identities = await deleteIdentities(db, viewer.id);
   if (viewer.email) identities.push({ provider: 'email', subject: viewer.email });
   if (viewer.status === 'suspended') for (const identity of identities) await ban(ctx, identity);

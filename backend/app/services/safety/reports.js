@@ -14,15 +14,12 @@ import { TARGETS } from './targets.js';
 /** Evidence outlasts a deleted account by at most 30 days; the job that ends it runs hourly. */
 export const evidenceExpiry = (deletedAt) => deletedAt + 30 * DAY - HOUR;
 
-/** Reports and decisions about one member happen one at a time. */
+/** Reports and decisions about one member, and their deletion, happen one at a time. */
 export const lockSubject = ({ db }, subjectId) => lock(db, `subject:${subjectId}`);
 
-export function isAutoHidden(targetType, openReports) {
-  const reporters = openReports
-    .filter(({ counts }) => counts)
-    .map((report) => report.reporterId ?? report.id);
-  return Boolean(TARGETS[targetType].restore) && new Set(reporters).size >= REPORTERS_TO_HIDE;
-}
+export const isAutoHidden = (targetType, openReports) =>
+  Boolean(TARGETS[targetType].restore) &&
+  openReports.filter(({ counts }) => counts).length >= REPORTERS_TO_HIDE;
 
 /** Holds a member back from strangers for as long as an underage report on them is open. */
 export async function updateHold(ctx, subjectId) {
@@ -67,7 +64,7 @@ export async function fileReport(ctx, { reason, note, ...target }) {
     reason,
     note,
     evidence: { displayName: subject.displayName, text, photoKeys },
-    counts: Number(dismissed.length === 0),
+    counts: Number(earlier.length === 0),
     holds: Number(isUnderage({ reason }) && !dismissed.some(isUnderage)),
     state: 'open',
     createdAt: now,
