@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
-import { beforeAll, describe, expect, test } from 'vitest';
-import { PHOTO_MAX_BYTES } from '#core/limits.js';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { PHOTO_MAX_BYTES, UPLOADS_PER_DAY } from '#core/limits.js';
 import { DAY } from '#core/time.js';
 import { photoForm, plainPhoto, PROFILE } from './support/client.js';
 import { sharedServer } from './support/server.js';
@@ -133,6 +133,23 @@ describe('refusals', () => {
 
   test('exactly 10 MB passes', async () => {
     expect(await member.upload(await jpegOfSize(PHOTO_MAX_BYTES))).toHaveProperty('key');
+  });
+
+  test("an upload past the day's limit is refused before it is converted or stored", async () => {
+    const busy = await server.join();
+    const upload = { userId: busy.id, kind: 'upload', createdAt: server.now() };
+    await server.db
+      .insertInto('limitedActions')
+      .values(Array(UPLOADS_PER_DAY - 1).fill(upload))
+      .execute();
+    server.config.authStandIn = false;
+    onTestFinished(() => {
+      server.config.authStandIn = true;
+    });
+    await busy.upload();
+    const files = await readdir(server.config.photoDir);
+    await expect(busy.upload()).rejects.toThrow('tooManyUploads');
+    expect(await readdir(server.config.photoDir)).toEqual(files);
   });
 
   test('a request without a file', async () => {

@@ -8,7 +8,7 @@ import { badInput, tooLarge } from '../errors.js';
 import { route } from '../http/route.js';
 import { contextOf } from '../services/context.js';
 import { openPhotoLink } from '../services/photos/links.js';
-import { recordPhoto, storePhoto } from '../services/photos/uploads.js';
+import { recordPhoto, storeUpload } from '../services/photos/uploads.js';
 
 // A link with a part missing is answered like a forged one.
 const link = z.object({
@@ -45,7 +45,7 @@ export default async function mediaRoutes(app) {
       access: 'active',
       reply: photo,
       rateLimit: { max: 40, timeWindow: MINUTE },
-      prepare: async (ctx, request) => storePhoto(ctx, await readUpload(request)),
+      prepare: async (ctx, request) => storeUpload(ctx, await readUpload(request)),
     },
     (ctx, { prepared: key }) => recordPhoto(ctx, key),
   );

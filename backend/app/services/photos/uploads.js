@@ -3,9 +3,16 @@ import { badInput } from '../../errors.js';
 import { insertMedia, ownsAllMedia, setMediaOwner, setMediaUses } from '../../models/media.js';
 import { writePhoto } from '../../models/photoFiles.js';
 import { newId } from '../../secrets.js';
-import { spendDailyAllowance } from '../dailyLimit.js';
+import { checkDailyAllowance, spendDailyAllowance } from '../dailyLimit.js';
 import { convertPhoto } from './convert.js';
 import { photoUrl } from './links.js';
+
+const UPLOADS = {
+  kind: 'upload',
+  max: UPLOADS_PER_DAY,
+  code: 'tooManyUploads',
+  message: `You can upload ${UPLOADS_PER_DAY} photos a day.`,
+};
 
 /** Converts an upload and writes its files, which is too slow for a transaction. Returns the key. */
 export async function storePhoto({ db, config, now }, bytes) {
@@ -17,15 +24,14 @@ export async function storePhoto({ db, config, now }, bytes) {
   return key;
 }
 
+/** Spares the work and the disk of an upload that `recordPhoto` would refuse. */
+export async function storeUpload(ctx, bytes) {
+  await checkDailyAllowance(ctx, UPLOADS);
+  return storePhoto(ctx, bytes);
+}
+
 export async function recordPhoto(ctx, key) {
-  if (!ctx.config.authStandIn) {
-    await spendDailyAllowance(ctx, {
-      kind: 'upload',
-      max: UPLOADS_PER_DAY,
-      code: 'tooManyUploads',
-      message: `You can upload ${UPLOADS_PER_DAY} photos a day.`,
-    });
-  }
+  if (!ctx.config.authStandIn) await spendDailyAllowance(ctx, UPLOADS);
   await setMediaOwner(ctx.db, key, ctx.viewer.id);
   return { key, url: photoUrl(ctx, key) };
 }
