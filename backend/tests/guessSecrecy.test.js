@@ -1,8 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY } from '#core/time.js';
 import { bank } from '../app/bank/index.js';
-import { findUser } from '../app/models/users.js';
-import { exportGames } from '../app/services/games/games.js';
 import { answerAt, connect } from './support/client.js';
 import { startRound, valueAt } from './support/games.js';
 import { sharedServer } from './support/server.js';
@@ -88,8 +86,7 @@ async function allThatIsTold(choices, { partnerLooks = false, reveal = false } =
   await send('POST', '/games', { mode: 'guess', partnerId: partner.id });
   await lookEverywhere(played);
 
-  const viewer = await findUser(server.db, guesser.id);
-  const download = await server.transact((ctx) => exportGames({ ...ctx, viewer }));
+  const { games: download } = await guesser.get('/account/export');
   expect(download[0].correctCount).toBe(2);
   return comparable({ told, download, events: await eventsFor(guesser) });
 }

@@ -3,9 +3,9 @@ import { AREAS } from '../patterns.js';
 import { failsAs, id, time } from './common.js';
 import { patternId, score } from './users.js';
 
-export const VISIBILITIES = ['private', 'connections'];
+const VISIBILITIES = ['private', 'connections'];
 
-export const scaleValue = z.int().min(1).max(5);
+const scaleValue = z.int().min(1).max(5);
 
 /** A question without its weights. A scale question has no options to choose from. */
 export const question = z.object({

@@ -17,7 +17,7 @@ export const TOPIC_OF_KIND = {
 
 const kind = z.enum(Object.keys(TOPIC_OF_KIND));
 
-export const notificationTarget = z.object({
+const notificationTarget = z.object({
   type: z.enum(['conversation', 'comment', 'post', 'game', 'connection']),
   id,
   postId: id.optional(),

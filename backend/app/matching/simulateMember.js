@@ -18,7 +18,7 @@ const SCALE_MIDDLE = 3;
 const INDEX_OF = Object.fromEntries(PATTERN_IDS.map((id, index) => [id, index]));
 
 /** A person as `{ traits, agreeable }`, with a standard normal trait for each pattern. */
-export function simulatePerson(bank, random) {
+function simulatePerson(bank, random) {
   const own = PATTERN_IDS.map(() => normal(random));
   const sumOf = (ids) => ids.reduce((sum, id) => sum + own[INDEX_OF[id]], 0);
   const traits = bank.patterns.map(

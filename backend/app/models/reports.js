@@ -21,7 +21,7 @@ export async function findOpenReportsOn(db, targetIds) {
 }
 
 /** A condition on rows with a `subjectId`: moderators never see what is about themselves. */
-export const notAbout = (moderatorId) => sql`coalesce("subjectId", '') != ${moderatorId}`;
+const notAbout = (moderatorId) => sql`coalesce("subjectId", '') != ${moderatorId}`;
 
 /** Targets with open reports: underage first, then the longest waiting. */
 export function pageCases(db, moderatorId, cursor) {

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
  * holds one.
  */
 
-export const blockedEitherWay = (viewerId, other) => sql`(
+const blockedEitherWay = (viewerId, other) => sql`(
   exists (select 1 from blocks b where b."blockerId" = ${viewerId} and b."blockedId" = ${other})
   or exists (select 1 from blocks b where b."blockedId" = ${viewerId} and b."blockerId" = ${other})
 )`;

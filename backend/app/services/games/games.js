@@ -26,15 +26,3 @@ export async function listGames(ctx, filter) {
   const page = await pageGames(ctx.db, ctx.viewer.id, ctx.now, filter);
   return { ...page, items: await presentGames(ctx, page.items) };
 }
-
-/** For the data download: every game that the viewer can open, as they see it. */
-export async function exportGames(ctx) {
-  const games = [];
-  let cursor;
-  do {
-    const page = await listGames(ctx, { cursor });
-    games.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return games.map(({ member, ...game }) => ({ ...game, playedWith: member.displayName }));
-}

@@ -4,8 +4,7 @@ import { toIso } from '#core/time.js';
 export const stateOf = ({ now }, game) =>
   game.state === 'open' && game.expiresAt <= now ? 'expired' : game.state;
 
-export const turnOf = ({ now }, game) =>
-  game.activeAt + GAME_LIFETIME <= now ? 'finished' : game.turn;
+const turnOf = ({ now }, game) => (game.activeAt + GAME_LIFETIME <= now ? 'finished' : game.turn);
 
 export const marksOf = ({ questionIds, guesses, frozenAnswers }) =>
   questionIds.map((questionId) => ({

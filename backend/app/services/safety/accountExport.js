@@ -10,7 +10,7 @@ import { listOwnAnswers, presentPatternProfile } from '../answers.js';
 import { listBlocked } from '../blocks.js';
 import { listConnections } from '../connections.js';
 import { exportFeed } from '../feedExport.js';
-import { exportGames } from '../games/games.js';
+import { listGames } from '../games/games.js';
 import { exportMessages } from '../messages.js';
 import { presentOwnAccount } from '../profiles.js';
 
@@ -30,6 +30,7 @@ const named = ({ id, displayName }) => ({ id, displayName });
 export async function exportAccount(ctx) {
   const { db, viewer, now } = ctx;
   const connections = await allPages((cursor) => listConnections(ctx, { cursor }));
+  const games = await allPages((cursor) => listGames(ctx, { cursor }));
   const reports = await findReports(db, { reporterId: viewer.id });
   return {
     exportedAt: toIso(now),
@@ -43,7 +44,7 @@ export async function exportAccount(ctx) {
     })),
     blocked: (await allPages((cursor) => listBlocked(ctx, cursor))).map(named),
     passedIds: await findPassedIds(db, viewer.id),
-    games: await exportGames(ctx),
+    games: games.map(({ member, ...game }) => ({ ...game, playedWith: member.displayName })),
     ...(await exportFeed(ctx)),
     messages: await exportMessages(ctx),
     reports: reports.map((report) => reportInput.parse(report)),
