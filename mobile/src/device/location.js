@@ -10,6 +10,10 @@ export const askLocationPermission = async () =>
 
 /** The device's map cell. The exact position goes no further than this function. */
 export async function readPosition() {
-  const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low });
+  const { coords } = await Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.Low,
+    // Closing Android's "turn on location" dialog brings the app to the front, which would ask again.
+    mayShowUserSettingsDialog: false,
+  });
   return roundPosition({ lat: coords.latitude, lng: coords.longitude });
 }

@@ -17,6 +17,9 @@ import { Tabs } from './tabs.js';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back by default, which takes the drag from a slider.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** The screens of each stage of membership; the first opens. */
 const SCREENS = {
   signedOut: { SignIn: SignInScreen, Code: CodeScreen, About: AboutScreen },
@@ -58,7 +61,7 @@ export function RootNavigation() {
       documentTitle={{ formatter: () => t('appName') }}
       onReady={() => setReadyStage(stage)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(SCREENS[stage]).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -72,7 +72,6 @@ export function FiltersScreen({ navigation }) {
         />
       </Card>
       <Card>
-        {' '}
         <Slider
           label={t('filters.ageMin')}
           min={MIN_AGE}

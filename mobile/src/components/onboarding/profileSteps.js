@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBackButton } from '../../device/useBackButton.js';
 import { useSession } from '../../store/index.js';
 import { BioField } from '../profileForm/bioField.js';
 import { BirthDateField } from '../profileForm/birthDateField.js';
@@ -21,6 +22,8 @@ export function ProfileSteps({ step, goTo }) {
   const [now] = useState(Date.now);
   const { form, uploads, discard } = useProfileDraft(now);
   const { save, isSaving, problem } = useProfileSaving({ form, uploads, onSaved: discard });
+  const back = () => goTo('basics');
+  useBackButton(step === 'profile' && back);
 
   if (step === 'basics') {
     return (
@@ -45,7 +48,7 @@ export function ProfileSteps({ step, goTo }) {
       key={step}
       step={step}
       error={problem}
-      back={{ label: t('common:back'), onPress: () => goTo('basics') }}
+      back={{ label: t('common:back'), onPress: back }}
       next={{ label: t('common:next'), busy: isSaving, onPress: save }}
     >
       <Card roomy>

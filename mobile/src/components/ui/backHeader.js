@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../context/theme.js';
+import { useBackButton } from '../../device/useBackButton.js';
 import { IconButton } from './iconButton.js';
 import { Text } from './text.js';
 
@@ -9,6 +10,7 @@ import { Text } from './text.js';
 export function BackHeader({ title, right, onBack, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useBackButton(onBack);
   return (
     <View style={styles.header}>
       <IconButton

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, makeStyles, space } from '../../context/theme.js';
 import { Text } from './text.js';
@@ -9,6 +10,9 @@ export function Sheet({ title, label = title, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  // An open keyboard would cover the panel.
+  useEffect(() => Keyboard.dismiss(), []);
   // No animation: iOS cannot present a picker or another sheet while this one is sliding away.
   return (
     <Modal

@@ -1,0 +1,2 @@
+/** A browser's Back button follows its history instead. */
+export function useBackButton() {}
