@@ -6,7 +6,7 @@ import { defineWrite } from './outbox/writeKinds';
 import { findItem, removeItems } from './pages';
 import { usePagedList } from './queries';
 
-export const connectionsList = definePagedList('connections', {
+const connectionsList = definePagedList('connections', {
   url: () => '/connections',
   params: (filter) => filter,
   item: connection,

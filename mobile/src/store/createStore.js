@@ -7,8 +7,7 @@ import { cameOnline, createReachability, reachabilitySlice, wentOffline } from '
 import { savedValuesSlice } from './savedValues';
 import { sessionClosed, sessionSlice } from './sessionSlice';
 
-/** A feature with state of its own adds it with `slice.injectInto(rootReducer)`. */
-export const rootReducer = combineSlices(
+const rootReducer = combineSlices(
   api,
   sessionSlice,
   outboxSlice,

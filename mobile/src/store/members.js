@@ -5,7 +5,7 @@ import { useAccount } from './account';
 import { definePagedList, defineQuery } from './api';
 import { useCached, usePagedList, useQuery } from './queries';
 
-export const profileQuery = defineQuery('profile', {
+const profileQuery = defineQuery('profile', {
   url: (userId) => `/users/${userId}`,
   schema: memberProfile,
 });

@@ -36,7 +36,7 @@ export const amendPosts = (recipes, payload) =>
     ),
   );
 
-export const forgetPost = (postId) => amendPosts(inPostLists(leaveLists), { postId });
+const forgetPost = (postId) => amendPosts(inPostLists(leaveLists), { postId });
 
 /** Fetches a post whether or not it is on screen, and so renews its copies in the lists. */
 export const reloadPost = (postId) =>

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { session as sessionSchema } from '#core/schemas/auth.js';
 import { SECOND } from '#core/time.js';
+import { eraseTraces } from '../device/traces';
 import { defineAction } from './actions';
 import { createMember } from './createMember';
 import { restoreDeviceLanguage } from './deviceLanguage';
@@ -36,7 +37,7 @@ export const forgetMember =
   () =>
   async (dispatch, _getState, { member }) => {
     dispatch(sessionClosed());
-    await Promise.all([deleteSavedSession(), member.wipe()]);
+    await Promise.all([deleteSavedSession(), member.wipe(), eraseTraces()]);
   };
 
 export const signOut = () => async (dispatch) => {
@@ -46,19 +47,15 @@ export const signOut = () => async (dispatch) => {
   await dispatch(forgetMember());
 };
 
-/** A sign-in route as an action, which opens the session when it succeeds. */
-export const defineSignIn = (name, url) =>
-  defineAction(name, {
-    request: (data) => ({ url, data }),
-    schema: sessionSchema,
-    onDone: (_data, { reply, dispatch }) => dispatch(signIn(reply)),
-  });
-
 export const useRequestCode = defineAction('requestCode', {
   request: (data) => ({ url: '/auth/email/request', data }),
 });
 
-export const useVerifyCode = defineSignIn('verifyCode', '/auth/email/verify');
+export const useVerifyCode = defineAction('verifyCode', {
+  request: (data) => ({ url: '/auth/email/verify', data }),
+  schema: sessionSchema,
+  onDone: (_data, { reply, dispatch }) => dispatch(signIn(reply)),
+});
 
 export function useSession() {
   const dispatch = useDispatch();
@@ -68,7 +65,6 @@ export function useSession() {
       userId,
       isSignedIn: userId !== null,
       signOut: () => dispatch(signOut()),
-      forgetMember: () => dispatch(forgetMember()),
     }),
     [dispatch, userId],
   );

@@ -16,8 +16,6 @@ export const useWrites = ({ kind }, matches = () => true) =>
     shallowEqual,
   );
 
-export const useWaitingCount = () => useSelector((state) => selectWrites(state).length);
-
 export const retryWrite =
   (id) =>
   (_dispatch, _getState, { member }) =>
