@@ -13,7 +13,6 @@ export function CardPicture({ card, isCompact }) {
   const { soft } = useArchetypeColors(card);
   const facts = useFacts(card);
   const tone = card.photoUrl ? 'onScrim' : 'text';
-  const fade = isCompact ? 28 : 72;
   return (
     <View style={[styles.picture, { backgroundColor: soft }]}>
       {card.photoUrl ? (
@@ -21,8 +20,8 @@ export function CardPicture({ card, isCompact }) {
       ) : (
         <EmblemPortrait member={card} style={styles.emblem} />
       )}
-      <View style={[styles.caption, card.photoUrl && { paddingTop: fade }]}>
-        {card.photoUrl && <Scrim fade={fade} />}
+      <View style={styles.caption}>
+        {card.photoUrl && <Scrim />}
         <MemberName
           member={card}
           variant={isCompact ? 'heading' : 'title'}

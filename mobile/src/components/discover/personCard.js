@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { makeStyles, radius, space } from '../../context/theme.js';
 import { useWhy } from '../compatibility/hooks/useWhy.js';
 import { Score } from '../compatibility/score.js';
@@ -9,12 +9,16 @@ import { useArchetypeColors } from '../profile/hooks/useArchetypeColors.js';
 import { Icon, Text } from '../ui/index.js';
 import { CardPicture } from './cardPicture.js';
 
+/** On a narrower screen the longest archetype's name needs smaller type. */
+const ROOMY_WIDTH = 375;
+
 /** A member as Discover shows them. The score opens the comparison, and the rest their profile. */
 export function PersonCard({ card, isActive, isCompact }) {
   const { t } = useTranslation('discover');
   const styles = useStyles();
   const navigation = useNavigation();
   const { strong, soft } = useArchetypeColors(card);
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
   const why = useWhy(card.topPatternIds);
   const { id: userId, displayName: name, archetypeId, bio } = card;
   const whenInactive = !isActive && { tabIndex: -1, onPress: undefined };
@@ -42,11 +46,13 @@ export function PersonCard({ card, isActive, isCompact }) {
         <CardPicture card={card} isCompact={isCompact} />
       </View>
       <View style={[styles.panel, isCompact && styles.compact]}>
-        <View style={styles.pattern}>
+        <View style={[styles.pattern, isNarrow && styles.narrow]}>
           {archetypeId && <EmblemBadge patternId={archetypeId} size={isCompact ? 44 : 60} />}
           <View style={styles.words}>
             <Text
-              variant="heading"
+              variant={isNarrow ? 'strong' : 'heading'}
+              weight="bold"
+              role="heading"
               aria-level={3}
               color={strong}
               numberOfLines={archetypeId ? 1 : 2}
@@ -60,7 +66,12 @@ export function PersonCard({ card, isActive, isCompact }) {
               </Text>
             )}
           </View>
-          <Score member={card} ring={isCompact ? 44 : 64} {...whenInactive} />
+          <Score
+            member={card}
+            ring={isCompact ? 44 : 64}
+            style={(isNarrow || card.compatibility === null) && styles.slimScore}
+            {...whenInactive}
+          />
         </View>
         {why && (
           <View style={[styles.why, { backgroundColor: soft }]}>
@@ -93,6 +104,8 @@ const useStyles = makeStyles(({ colors }) => ({
   panel: { gap: space.md, padding: space.lg, backgroundColor: colors.card },
   compact: { gap: space.sm, padding: space.md },
   pattern: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  narrow: { gap: space.sm },
+  slimScore: { maxWidth: 76 },
   words: { flex: 1 },
   why: {
     flexDirection: 'row',

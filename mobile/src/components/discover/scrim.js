@@ -1,17 +1,18 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Mask, Rect, Stop } from 'react-native-svg';
-import { useTheme } from '../../context/theme.js';
+import { space, useTheme } from '../../context/theme.js';
 
 /** Eased, since a straight ramp shows a line where it ends. */
-const OPACITIES = [0, 0.1, 0.35, 0.65, 0.9, 1];
+const OPACITIES = [0, 0.04, 0.15, 0.33, 0.56, 0.78, 0.94, 1];
+const FADE = 88;
 
-/** Darkens its parent, fading in over `fade` points. A mask, since phones drop a stop's own alpha. */
-export function Scrim({ fade }) {
+/** Darkens its parent, fading in from above it. A mask, since phones drop a stop's own alpha. */
+export function Scrim() {
   const { colors } = useTheme();
   const id = useId();
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={styles.scrim}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient
@@ -19,7 +20,7 @@ export function Scrim({ fade }) {
             x1="0"
             y1="0"
             x2="0"
-            y2={fade}
+            y2={FADE}
             gradientUnits="userSpaceOnUse"
           >
             {OPACITIES.map((opacity, step) => (
@@ -40,3 +41,7 @@ export function Scrim({ fade }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', top: space.md - FADE, right: 0, bottom: 0, left: 0 },
+});
