@@ -7,7 +7,6 @@ async function signIn(phone, email) {
   await phone.field('E-mail').fill(email);
   await phone.tap('Send me a code');
   await phone.field('Code').fill('123 456');
-  await phone.tap('Sign in');
 }
 
 test('a newcomer goes to onboarding, and a returning member to Discover', async () => {

@@ -23,11 +23,15 @@ export function CodeScreen({ route }) {
   const delivery = useAbout().data?.codesInTerminal ? 'inTerminal' : 'byMail';
   const form = useForm(codeForm, { code: '' });
 
-  const signIn = form.submit(({ code }) => verifying.isLoading || verifyCode({ email, code }));
+  const verify = ({ code }) => verifying.isLoading || verifyCode({ email, code });
+  const signIn = form.submit(verify);
 
   function type(text) {
     if (verifying.error) verifying.reset();
     form.set('code', text);
+    // Only on becoming whole, or a stray space after a wrong code would use up another try.
+    const { data: whole } = codeForm.safeParse({ code: text });
+    if (whole && whole.code !== sixDigitCode.safeParse(form.values.code).data) verify(whole);
   }
 
   async function resend() {
