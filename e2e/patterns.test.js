@@ -159,3 +159,17 @@ test('in a browser, sharing copies the archetype', async () => {
   const copied = await phone.page.evaluate(() => navigator.clipboard.readText());
   expect(copied).toContain(patternsEn[archetypeId].portrait);
 });
+
+test('with no clipboard, sharing shows the words to copy', async () => {
+  const member = await stage.server.join({ answers: 20 });
+  const beforeOpen = (page) => page.addInitScript(() => delete Navigator.prototype.clipboard);
+  const phone = await stage.open({ member, beforeOpen });
+  await openFromProfile(phone, 'My patterns');
+  await phone.tap('Share my archetype');
+  await phone.sees('Copy this to share it');
+
+  const { archetypeId } = await member.get('/pattern-profile');
+  expect(await phone.page.getByRole('dialog').innerText()).toContain(
+    patternsEn[archetypeId].portrait,
+  );
+});

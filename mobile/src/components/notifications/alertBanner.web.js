@@ -7,9 +7,9 @@ import { onAlertShown, openAlert } from '../../device/alerts';
 import { navigationRef } from '../../navigation/navigationRef.js';
 import { Icon, IconButton, Text, Touchable } from '../ui/index.js';
 import { ICON_OF_KIND } from './utils/icons.js';
-import { isShownBy } from './utils/routeOf.js';
+import { isShownBy, isTargetOf } from './utils/routeOf.js';
 
-const SHOWN_FOR = 6 * SECOND;
+const SHOWN_FOR = 4 * SECOND;
 
 export function AlertBanner() {
   const { t } = useTranslation();
@@ -22,7 +22,8 @@ export function AlertBanner() {
     if (!alert) return undefined;
     const timer = setTimeout(() => setAlert(null), SHOWN_FOR);
     const stopFollowing = navigationRef.addListener('state', () => {
-      if (isShownBy(navigationRef.getCurrentRoute(), alert.data)) setAlert(null);
+      const route = navigationRef.getCurrentRoute();
+      if (isShownBy(route, alert.data) || isTargetOf(route, alert.data)) setAlert(null);
     });
     return () => {
       clearTimeout(timer);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AREA_OF_PATTERN } from '#core/patterns.js';
 import { usePatternProfile } from '../../store/answers.js';
-import { Button, Screen } from '../ui/index.js';
+import { Button, Screen, Text } from '../ui/index.js';
 import { Caveat } from './caveat.js';
 import { usePatternColors } from './hooks/usePatternColors.js';
 import { PatternHero } from './patternHero.js';
@@ -24,6 +24,7 @@ export function PatternScreen({ navigation, route }) {
         patternId={patternId}
         overline={isOwn ? `${t('reveal.yourArchetype')} · ${area}` : area}
       />
+      {!isOwn && <Text variant="secondary">{t('pattern.whoIsYou')}</Text>}
       <Portrait patternId={patternId} />
       {profile?.archetypeId && <ReasonsCard patternId={patternId} profile={profile} />}
       <PatternTraits patternId={patternId} />

@@ -21,3 +21,11 @@ export const isShownBy = (route, { kind, target }) =>
   (kind !== 'test' && route?.name === 'Notifications') ||
   (kind === 'message' && route?.params?.conversationId === target.id) ||
   (target?.type === 'game' && route?.name === 'Game' && route.params.gameId === target.id);
+
+/** Whether `route` is where a notification leads, at whichever comment. */
+export function isTargetOf(route, notification) {
+  const [name, { screen = name, params, commentId: _anywhere, ...ids } = {}] =
+    routeOf(notification);
+  const wanted = Object.entries(params ?? ids);
+  return route?.name === screen && wanted.every(([key, value]) => route.params?.[key] === value);
+}
