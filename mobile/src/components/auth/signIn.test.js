@@ -1,7 +1,7 @@
 import { fakeServer, openApp, refusal, sessionOf } from '../../../tests/fakeServer.js';
 import { screen } from '@testing-library/react-native';
 import { accountOf } from '../../../tests/members.js';
-import { openWholeApp, tap, type } from '../../../tests/openWholeApp.js';
+import { openWholeApp, tap, type } from '../../../tests/wholeApp.js';
 
 async function openSignedOut(routes) {
   const server = fakeServer({ 'POST /auth/email/request': {}, ...routes });
@@ -26,11 +26,11 @@ test('a wrong code is explained, and the right one leads a newcomer to onboardin
   await type('E-mail', ' Ada@Example.com ');
   await tap('Send me a code');
   await type('Code', '654321');
-  await tap('Sign in');
   expect(await screen.findByText('That code is not right. Check the newest e-mail.')).toBeVisible();
+  await type('Code', '654321 ');
+  expect(server.sent('POST /auth/email/verify')).toHaveLength(1);
 
   await type('Code', '123 456');
-  await tap('Sign in');
   expect(await screen.findByText('First, the basics')).toBeVisible();
   expect(server.sent('POST /auth/email/request')[0].body).toEqual({
     email: 'ada@example.com',

@@ -2,7 +2,7 @@ import { closeApp, fakeServer, page, refusal } from '../../../tests/fakeServer';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { conversationOf, echoMessages, messageOf } from '../../../tests/echoSocket';
 import { memberOf } from '../../../tests/members';
-import { renderSignedIn } from '../../../tests/renderSignedIn';
+import { renderSignedIn } from '../../../tests/wholeApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 function chatServer(stored = []) {

@@ -2,7 +2,7 @@ import { fakeServer, page, refusal } from '../../../tests/fakeServer';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { cardOf, profileOf } from '../../../tests/members';
-import { renderSignedIn } from '../../../tests/renderSignedIn';
+import { renderSignedIn, tap } from '../../../tests/wholeApp';
 import { choiceOf } from './hooks/useSwipe';
 
 function serve(cards, routes) {
@@ -18,7 +18,6 @@ function serve(cards, routes) {
 }
 
 const onTop = (name) => screen.findByRole('button', { name: `Open ${name}’s profile` });
-const tap = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const swipe = (id, translationX) =>
   act(async () =>
     fireGestureHandler(getByGestureTestId(`swipe-${id}`), [{ translationX, velocityX: 0 }]),
@@ -118,4 +117,13 @@ test('a failed load says so, and Retry recovers', async () => {
   server.routes['GET /discover'] = page([cardOf('bea')]);
   await tap('Retry');
   await onTop('Bea');
+});
+
+test('raising the youngest age past the oldest carries the oldest along', async () => {
+  const server = serve([], { 'PATCH /preferences': {} });
+  await renderSignedIn('Filters');
+  fireEvent(await screen.findByLabelText('Oldest'), 'valueChange', 30);
+  fireEvent(screen.getByLabelText('Youngest'), 'valueChange', 40);
+  await tap('Show people');
+  await waitFor(() => expect(server.sent('PATCH')[0].body).toEqual({ ageMin: 40, ageMax: 40 }));
 });

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import * as reanimated from 'react-native-reanimated';
 import { memberOf } from '../../../tests/members';
-import { renderSignedIn } from '../../../tests/renderSignedIn';
+import { renderSignedIn } from '../../../tests/wholeApp';
 import { haptic } from '../../device/haptics';
 import * as patternLine from './patternLine';
 import { Bloom } from './reactions/bloom';

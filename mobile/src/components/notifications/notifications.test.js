@@ -1,15 +1,13 @@
-import { fakeServer, page, signedInStore, wrapperOf } from '../../../tests/fakeServer';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { fakeServer, page, signedInStore } from '../../../tests/fakeServer';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TOPIC_OF_KIND } from '#core/schemas/notifications.js';
 import { conversationOf } from '../../../tests/echoSocket';
 import { memberOf } from '../../../tests/members';
-import { renderSignedIn } from '../../../tests/renderSignedIn';
-import { AppFrame } from '../../navigation/appFrame';
+import { openWholeApp, renderSignedIn } from '../../../tests/wholeApp';
 import { navigationRef } from '../../navigation/navigationRef';
-import { RootNavigation } from '../../navigation/rootNavigation';
 import { describeNotification } from './utils/describeNotification';
+import { isTargetOf } from './utils/routeOf';
 
 const notificationOf = (fields) => ({
   id: 'news',
@@ -69,14 +67,7 @@ test('the tap that started the app opens its target, and is used up', async () =
   Notifications.getLastNotificationResponse.mockReturnValueOnce(
     tapOn(notificationOf({ kind: 'comment', target })),
   );
-  render(
-    <GestureHandlerRootView>
-      <AppFrame>
-        <RootNavigation />
-      </AppFrame>
-    </GestureHandlerRootView>,
-    { wrapper: wrapperOf(await signedInStore()) },
-  );
+  openWholeApp(await signedInStore());
   await screen.findByText('This content is no longer available.');
   expect(currentRoute()).toMatchObject({
     name: 'Post',
@@ -97,4 +88,13 @@ test.each([
 
 test.each(Object.keys(TOPIC_OF_KIND))('a %s names who acted', (kind) => {
   expect(describeNotification(notificationOf({ kind, details: ['heart'] }))).toMatch(/^Bea /);
+});
+
+test.each([
+  [{ type: 'comment', id: 'remark', postId: 'mine' }, 'Post', { postId: 'mine' }, true],
+  [{ type: 'post', id: 'mine' }, 'Post', { postId: 'another' }, false],
+  [{ type: 'connection', id: 'pair' }, 'Chats', { section: 'connections' }, true],
+  [{ type: 'connection', id: 'pair' }, 'Chats', undefined, false],
+])('whether %j leads to %s with %j', (target, name, params, leads) => {
+  expect(isTargetOf({ name, params }, { target })).toBe(leads);
 });

@@ -6,9 +6,10 @@ import {
   signedInStore,
 } from '../../../tests/fakeServer.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { accountOf } from '../../../tests/members.js';
-import { openWholeApp, tap, type } from '../../../tests/openWholeApp.js';
+import { openWholeApp, tap, type } from '../../../tests/wholeApp.js';
 
 async function openAsNewcomer() {
   const server = fakeServer({
@@ -75,4 +76,15 @@ test('a failed upload holds the step until Retry gets it through', async () => {
     bio: '',
     photoKeys: ['first'],
   });
+});
+
+test("Android's back button goes back a step instead of leaving the app", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await openAsNewcomer();
+  await tap('Next');
+  await screen.findByLabelText('Bio');
+
+  const [, onBackPress] = listen.mock.lastCall;
+  await act(async () => expect(onBackPress()).toBe(true));
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('  Nuria  ');
 });

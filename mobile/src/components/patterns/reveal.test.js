@@ -1,4 +1,5 @@
-import { goTo, openAnsweringApp, press, submitAnswer } from '../../../tests/answeringApp.js';
+import { openAnsweringApp, submitAnswer } from '../../../tests/answeringApp.js';
+import { goTo, tap } from '../../../tests/wholeApp.js';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { PATTERN_IDS } from '#core/patterns.js';
@@ -16,7 +17,7 @@ test('the 20th answer opens the reveal, once', async () => {
   expect(screen.getByText(telescope.essence)).toBeOnTheScreen();
   expect(screen.getByText(/20 more answers will make it firmer/)).toBeOnTheScreen();
 
-  await press('Go to Discover');
+  await tap('Go to Discover');
   expect(await screen.findByRole('button', { name: 'My profile' })).toBeOnTheScreen();
   expect(screen.queryByText(lighthouse.portrait)).toBeNull();
 });
@@ -33,7 +34,7 @@ test('a reveal that lands late waits until it would interrupt nothing', async ()
   await screen.findByText('Yours');
   expect(screen.queryByText(lighthouse.portrait)).toBeNull();
 
-  await press('Back');
+  await tap('Back');
   expect(await screen.findByText(lighthouse.portrait)).toBeOnTheScreen();
 });
 
@@ -46,7 +47,7 @@ test('the member is told when their archetype changes, and not before', async ()
   questions.leader = 'moon';
   await submitAnswer(QUESTIONS[21]);
   await screen.findByText('Your archetype is now Moon.');
-  await press('See it');
+  await tap('See it');
 
   expect(await screen.findByText('Your archetype has changed')).toBeOnTheScreen();
   expect(screen.getByText(moon.portrait)).toBeOnTheScreen();
@@ -63,7 +64,7 @@ describe('My patterns', () => {
     const { server } = await openAnsweringApp('MyPatterns', { answered: 20 });
     expect(await screen.findAllByLabelText(/out of 100/)).toHaveLength(5 + PATTERN_IDS.length);
 
-    await press(/^Moon, /);
+    await tap(/^Moon, /);
 
     expect(await screen.findByText(QUESTIONS[0].options[0].label)).toBeOnTheScreen();
     expect(server.sent('GET /pattern-profile/reasons/moon')).toHaveLength(1);
@@ -72,7 +73,7 @@ describe('My patterns', () => {
   test("shares the archetype's words and no answer or score", async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({});
     await openAnsweringApp('MyPatterns', { answered: 20 });
-    await press('Share my archetype');
+    await tap('Share my archetype');
     expect(share).toHaveBeenCalledWith({
       message: `My archetype is Lighthouse: ${lighthouse.essence}\n\n${lighthouse.portrait}`,
     });

@@ -1,8 +1,8 @@
 import { fakeServer, page, refusal } from '../../../tests/fakeServer';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { PATTERN_IDS } from '#core/patterns.js';
 import { profileOf } from '../../../tests/members';
-import { renderSignedIn } from '../../../tests/renderSignedIn';
+import { renderSignedIn, tap } from '../../../tests/wholeApp';
 import { heldReply } from '../../../tests/time';
 
 const OWN_PATTERNS = {
@@ -23,11 +23,6 @@ function open(screenName, fields, routes) {
 }
 
 const button = (name) => screen.findByRole('button', { name });
-
-async function tap(name, role = 'button') {
-  const target = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(target));
-}
 
 describe('a profile', () => {
   test.each([

@@ -1,4 +1,5 @@
-import { goTo, openAnsweringApp, press, submitAnswer } from '../../../tests/answeringApp.js';
+import { openAnsweringApp, submitAnswer } from '../../../tests/answeringApp.js';
+import { goTo, tap } from '../../../tests/wholeApp.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { QUESTIONS } from '../../../tests/fakeQuestions.js';
 import { refusal } from '../../../tests/fakeServer.js';
@@ -13,8 +14,8 @@ describe('answering', () => {
     const { server } = await openAnsweringApp('Questions');
     expect(await screen.findByRole('button', { name: 'Submit' })).toBeDisabled();
 
-    await press('Show to connections', 'switch');
-    await press('Keep out of games', 'switch');
+    await tap('Show to connections', 'switch');
+    await tap('Keep out of games', 'switch');
     await submitAnswer(first, 2);
     await submitAnswer(second);
 
@@ -29,8 +30,8 @@ describe('answering', () => {
 
   test('a scale is answered with its number', async () => {
     const { server } = await openAnsweringApp('Questions', { answered: scaleAt });
-    await press('4, Agree', 'radio');
-    await press('Submit');
+    await tap('4, Agree', 'radio');
+    await tap('Submit');
     await waitFor(() => expect(bodiesSent(server)).toMatchObject([{ scale: 4 }]));
   });
 
@@ -48,13 +49,13 @@ describe('answering', () => {
 
   test('a skipped question counts for nothing and comes back last', async () => {
     await openAnsweringApp('Questions', { order: [first, second, third] });
-    await press('Skip');
+    await tap('Skip');
     await submitAnswer(second);
     await submitAnswer(third);
     await screen.findByText(first.prompt);
     expect(screen.getByText('Pattern forming (2/20)')).toBeOnTheScreen();
 
-    await press('Skip');
+    await tap('Skip');
     expect(await screen.findByText('Only the question you skipped is left')).toBeOnTheScreen();
   });
 
@@ -65,7 +66,7 @@ describe('answering', () => {
     for (const question of QUESTIONS.slice(1, 20)) await submitAnswer(question);
 
     await screen.findByText('Your archetype will appear as soon as you are back online.');
-    await press('Keep answering');
+    await tap('Keep answering');
     await submitAnswer(QUESTIONS[20]);
 
     expect(await screen.findByText(QUESTIONS[21].prompt)).toBeOnTheScreen();
@@ -83,7 +84,7 @@ describe('changing an answer', () => {
   test('is free before the 20th answer', async () => {
     const { server } = await openAnsweringApp('Questions');
     await submitAnswer(first);
-    await press('Previous question');
+    await tap('Previous question');
     expect(screen.getAllByRole('radio')[0]).toBeChecked();
 
     await submitAnswer(first, 1);
@@ -95,11 +96,11 @@ describe('changing an answer', () => {
   test('by going back asks first from 20 on, and declining keeps the answer', async () => {
     const { server } = await openAnsweringApp('Questions', { answered: 20 });
     await submitAnswer(QUESTIONS[20]);
-    await press('Previous question');
+    await tap('Previous question');
     expect(screen.getByText(/you can’t change it again for 30 days/)).toBeOnTheScreen();
 
     await submitAnswer(QUESTIONS[20], 1);
-    await press('Keep my answer');
+    await tap('Keep my answer');
 
     expect(screen.getAllByRole('radio')[0]).toBeChecked();
     expect(bodiesSent(server)).toHaveLength(1);
@@ -109,8 +110,8 @@ describe('changing an answer', () => {
     const { server } = await openFirstAnswer({ answered: 20 });
     server.isDown = true;
     pick(1);
-    await press('Save');
-    await press('Change answer');
+    await tap('Save');
+    await tap('Change answer');
 
     expect(await screen.findByText(/^Locked until/)).toBeOnTheScreen();
     expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
@@ -120,8 +121,8 @@ describe('changing an answer', () => {
 
   test('spends no change when only its privacy differs', async () => {
     const { server } = await openFirstAnswer({ answered: 20 });
-    await press('Show to connections', 'switch');
-    await press('Save');
+    await tap('Show to connections', 'switch');
+    await tap('Save');
 
     expect(await screen.findByText('Shown to connections')).toBeOnTheScreen();
     await waitFor(() =>
@@ -133,8 +134,8 @@ describe('changing an answer', () => {
     const { server } = await openFirstAnswer({ answered: 20 });
     server.routes['PUT /answers/:id'] = refusal(409, 'answerLocked', { until: '2099-01-01' });
     pick(1);
-    await press('Save');
-    await press('Change answer');
+    await tap('Save');
+    await tap('Change answer');
 
     expect(await screen.findByText(/You changed that answer recently/)).toBeOnTheScreen();
     expect(await screen.findByText(first.options[0].label)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { fakeServer, page, refusal, signedInStore } from '../../../tests/fakeServer.js';
 import { screen, waitFor } from '@testing-library/react-native';
 import { accountOf } from '../../../tests/members.js';
-import { openWholeApp, tap } from '../../../tests/openWholeApp.js';
+import { openWholeApp, tap } from '../../../tests/wholeApp.js';
 import { saveJsonFile } from '../../device/saveFile.js';
 
 jest.mock('../../device/saveFile.js', () => ({ saveJsonFile: jest.fn(async () => {}) }));
