@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDialogs } from '../../context/dialogs.js';
 import { makeStyles } from '../../context/theme.js';
-import { useConfirmBlock } from '../safety/hooks/useConfirmBlock.js';
+import { useSafetyActions } from '../safety/hooks/useSafetyActions.js';
 import { BackHeader, IconButton, MemberRow, Text } from '../ui/index.js';
 import { useIsTyping } from './hooks/typing.js';
 
@@ -12,10 +12,10 @@ export function ConversationHeader({ conversation }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { menu } = useDialogs();
-  const confirmBlock = useConfirmBlock();
   const isTyping = useIsTyping(conversation);
   const { member, memberHidden, readOnly } = conversation;
   const { id: userId, displayName, archetypeId } = member;
+  const { report, block } = useSafetyActions(member, { onBlocked: () => navigation.popToTop() });
   const openProfile = () => navigation.navigate('Profile', { userId });
 
   const actions = [
@@ -25,18 +25,8 @@ export function ConversationHeader({ conversation }) {
       icon: 'dice-outline',
       onPress: () => navigation.navigate('GameHistory', { userId }),
     },
-    {
-      label: t('menu.report'),
-      icon: 'flag-outline',
-      onPress: () =>
-        navigation.navigate('Report', { targetType: 'user', targetId: userId, userId }),
-    },
-    {
-      label: t('menu.block'),
-      icon: 'ban-outline',
-      destructive: true,
-      onPress: async () => (await confirmBlock(member)) && navigation.popToTop(),
-    },
+    report,
+    block,
   ];
 
   const status = isTyping ? t('typing') : archetypeId && t(`patterns:${archetypeId}.name`);

@@ -4,8 +4,8 @@ import { useDialogs } from '../../context/dialogs.js';
 import { showToast } from '../../context/toasts.js';
 import { useSession, useWrite } from '../../store/index.js';
 import { deletePost, hidePost, unhidePost } from '../../store/posts.js';
+import { useSafetyActions } from '../safety/hooks/useSafetyActions.js';
 import { IconButton } from '../ui/index.js';
-import { useSafetyActions } from './hooks/useSafetyActions.js';
 
 /** The "•••" of a post. `onGone` is called once the member has put the post out of their sight. */
 export function PostMenu({ post, onGone, style }) {
@@ -13,7 +13,11 @@ export function PostMenu({ post, onGone, style }) {
   const navigation = useNavigation();
   const { confirm, menu } = useDialogs();
   const isOwn = useSession().userId === post.author.id;
-  const { report, block } = useSafetyActions('post', post, onGone);
+  const { report, block } = useSafetyActions(post.author, {
+    targetType: 'post',
+    targetId: post.id,
+    onBlocked: onGone,
+  });
   const remove = useWrite(deletePost);
   const hide = useWrite(hidePost);
   const unhide = useWrite(unhidePost);

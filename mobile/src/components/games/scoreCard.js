@@ -5,7 +5,7 @@ import { Card, Text } from '../ui/index.js';
 import { Confetti } from './confetti.js';
 import { useGameTexts } from './hooks/useGameTexts.js';
 import { PlayerAvatar } from './playerAvatar.js';
-import { ScoreRing } from './scoreRing.js';
+import { GuessTotal } from './guessTotal.js';
 import { isStarter } from './utils/stage.js';
 
 const WORTH_CONFETTI = 4;
@@ -20,7 +20,7 @@ export function ScoreCard({ game }) {
     <Card tinted style={styles.card}>
       <View style={styles.players}>
         <PlayerAvatar member={guesser} />
-        <ScoreRing correctCount={game.correctCount} />
+        <GuessTotal correctCount={game.correctCount} />
         <PlayerAvatar member={guessed} />
         {game.correctCount >= WORTH_CONFETTI && <Confetti delay={700} />}
       </View>

@@ -2,7 +2,6 @@ import auth from './auth.json';
 import chat from './chat.json';
 import common from './common.json';
 import compatibility from './compatibility.json';
-import connections from './connections.json';
 import discover from './discover.json';
 import errors from './errors.json';
 import feed from './feed.json';
@@ -21,7 +20,6 @@ export default {
   chat,
   common,
   compatibility,
-  connections,
   discover,
   errors,
   feed,

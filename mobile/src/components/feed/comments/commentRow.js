@@ -3,17 +3,20 @@ import { useDialogs } from '../../../context/dialogs.js';
 import { timeAgo } from '../../../i18n/index.js';
 import { deleteComment } from '../../../store/comments.js';
 import { useSession, useWrite } from '../../../store/index.js';
+import { useSafetyActions } from '../../safety/hooks/useSafetyActions.js';
 import { IconButton } from '../../ui/index.js';
-import { useSafetyActions } from '../hooks/useSafetyActions.js';
 import { CommentLayout } from './commentLayout.js';
 
 export function CommentRow({ comment, postAuthorId, isWanted }) {
   const { t } = useTranslation('feed');
   const { userId } = useSession();
   const { confirm, menu } = useDialogs();
-  const { report, block } = useSafetyActions('comment', comment);
   const remove = useWrite(deleteComment);
   const { id: commentId, postId, author, text, createdAt } = comment;
+  const { report, block } = useSafetyActions(author, {
+    targetType: 'comment',
+    targetId: commentId,
+  });
 
   async function confirmDeletion() {
     const isSure = await confirm({

@@ -46,7 +46,7 @@ function LitArc({ place, color }) {
 }
 
 /** The total, in a ring of five arcs that light one by one. They count; they are not the cards. */
-export function ScoreRing({ correctCount }) {
+export function GuessTotal({ correctCount }) {
   const { colors } = useTheme();
   return (
     <View style={styles.ring}>
