@@ -1,11 +1,13 @@
+import { PATTERNS } from '#core/patterns.js';
+import { BLOCK_ROWS } from './bitColumns.js';
 import { fixedWords } from './fixedWords.js';
 
 /*
- * A member's pattern scores as a row of words, so that one subtraction compares four of them:
- * eight words of four scores, which leaves one byte spare, and then their total.
+ * A member's pattern scores as a row of words, a byte a score, so that one subtraction compares
+ * four of them. A row is padded with zeros to whole runs of four words.
  */
-const TOTAL = 8;
-const WIDTH = TOTAL + 1;
+const RUN = 4;
+const WIDTH = RUN * Math.ceil(PATTERNS.length / (4 * RUN));
 export const SCORES_WIDTH = WIDTH;
 
 const TOP_BITS = 0x80808080 | 0;
@@ -15,26 +17,21 @@ const EVEN_BYTES = 0x00ff00ff;
 export function writeScores(scores, words, row) {
   for (let pattern = 0; pattern < scores.length; pattern++) {
     words[row * WIDTH + (pattern >> 2)] |= scores[pattern] << (8 * (pattern % 4));
-    words[row * WIDTH + TOTAL] += scores[pattern];
   }
 }
 
 /** The viewer's row has the top bit of each score set, for a subtraction to borrow from. */
 export function viewerScores(scores) {
-  const words = new Int32Array(WIDTH).fill(TOP_BITS, 0, TOTAL);
+  const words = new Int32Array(WIDTH).fill(TOP_BITS);
   writeScores(scores, words, 0);
   return words;
 }
 
-const own = fixedWords(WIDTH);
-
-export const chooseScores = (words) => own.set(words);
-
-/** max(a - b, 0) in each of four bytes. */
-const excesses = (a, b) => {
-  const remainders = (a - b) | 0;
-  const unborrowed = remainders & TOP_BITS;
-  return remainders & (unborrowed - (unborrowed >>> 7));
+/** |a - b| in each of four bytes: where the top bit was borrowed, the byte is negated. */
+const byteDifferences = (a, b) => {
+  const signed = (a - b) ^ TOP_BITS;
+  const borrowed = (signed & TOP_BITS) >>> 7;
+  return ((signed ^ ((borrowed << 8) - borrowed)) + borrowed) | 0;
 };
 
 /** Sums the eight bytes of two words into two halves. Two scores still fit one byte. */
@@ -43,17 +40,34 @@ const addBytes = (a, b) => {
   return (bytes & EVEN_BYTES) + ((bytes >>> 8) & EVEN_BYTES);
 };
 
-/** Writes the summed difference from the chosen scores for the first `count` of `rows`. */
-export function findDifferences(words, rows, count, differences) {
+const lanes = fixedWords(BLOCK_ROWS);
+const allowances = fixedWords(BLOCK_ROWS);
+
+/** The members still in the running, each with how much more their scores may differ. */
+export const running = { lanes, allowances };
+
+function spendRun(own, words, firstRow, count, run) {
+  const a = own[run];
+  const b = own[run + 1];
+  const c = own[run + 2];
+  const d = own[run + 3];
+  let kept = 0;
   for (let i = 0; i < count; i++) {
-    const at = Math.imul(rows[i], WIDTH);
+    const lane = lanes[i];
+    const at = (Math.imul((firstRow + lane) | 0, WIDTH) + run) | 0;
     const halves =
-      addBytes(excesses(own[0], words[at]), excesses(own[1], words[(at + 1) | 0])) +
-      addBytes(excesses(own[2], words[(at + 2) | 0]), excesses(own[3], words[(at + 3) | 0])) +
-      addBytes(excesses(own[4], words[(at + 4) | 0]), excesses(own[5], words[(at + 5) | 0])) +
-      addBytes(excesses(own[6], words[(at + 6) | 0]), excesses(own[7], words[(at + 7) | 0]));
-    const ownExcess = (halves & 0xffff) + (halves >>> 16);
-    // The member's excess over the viewer follows from the viewer's and the two totals.
-    differences[i] = (ownExcess << 1) - own[TOTAL] + words[(at + TOTAL) | 0];
+      addBytes(byteDifferences(a, words[at]), byteDifferences(b, words[at | 1])) +
+      addBytes(byteDifferences(c, words[at | 2]), byteDifferences(d, words[at | 3]));
+    const allowance = (allowances[i] - (halves & 0xffff) - (halves >>> 16)) | 0;
+    lanes[kept] = lane;
+    allowances[kept] = allowance;
+    kept = (kept + (~allowance >>> 31)) | 0;
   }
+  return kept;
+}
+
+/** Takes each member's difference from their allowance, and drops those who overspend. */
+export function spendAllowances(own, words, firstRow, count) {
+  for (let run = 0; run < WIDTH; run += RUN) count = spendRun(own, words, firstRow, count, run);
+  return count;
 }

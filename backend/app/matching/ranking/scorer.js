@@ -2,45 +2,36 @@ import { PATTERNS } from '#core/patterns.js';
 import { compatibilityFrom } from '../compatibility.js';
 import { BLOCK_ROWS } from './bitColumns.js';
 import { answeredColumn, choseColumn } from './columns.js';
-import { chooseColumns, countColumns, countIn } from './countColumns.js';
+import * as counting from './countColumns.js';
 import { fixedWords } from './fixedWords.js';
-import { chooseScores, findDifferences, viewerScores } from './patternScores.js';
+import { running, spendAllowances, viewerScores } from './patternScores.js';
 
 /*
  * The hot loops are here, in countColumns.js and in patternScores.js. Three habits make them fast:
  * - Several short loops beat one long one, because the processor overlaps their rounds.
  * - `| 0` and Math.imul tell the engine that a result fits 32 bits, which spares it a check.
  * - Working arrays are fixed to the module. Scoring never waits, so viewers can take turns.
+ *
+ * For a block, the counts of common and identical answers come first. They say how far a member's
+ * pattern scores may differ from the viewer's, and most members overspend that halfway through.
  */
+
+// The engine checks an imported name at every use, and a constant only once.
+const { chooseColumns, countColumns, countIn } = counting;
+const { lanes: runningLanes, allowances } = running;
 
 /** The two lists of columns that are counted. */
 const QUESTIONS = 0;
 const ANSWERS = 1;
 
-/** The members of the block in hand. */
-const rows = fixedWords(BLOCK_ROWS);
-const differences = fixedWords(BLOCK_ROWS);
-/** For each, the common questions times 256 plus the identical answers. */
+/** By lane, the common questions times 256 plus the identical answers. */
 const tallies = fixedWords(BLOCK_ROWS);
-
-function listLanes({ answerCounts }, firstRow, lanes, countsUnanswered) {
-  let count = 0;
-  for (let left = lanes | 0; left !== 0; left &= (left - 1) | 0) {
-    const lane = 31 - Math.clz32(left & (-left | 0));
-    const row = (firstRow + lane) | 0;
-    const counted = countIn(QUESTIONS, lane);
-    const common = countsUnanswered ? answerCounts[row] - counted : counted;
-    rows[count] = row;
-    tallies[count++] = (common << 8) | countIn(ANSWERS, lane);
-  }
-  return count;
-}
 
 const scoreOf = (difference, tally) => compatibilityFrom(difference, tally >> 8, tally & 0xff);
 
 /**
  * For a score to reach and a tally, the smallest difference above 0 that falls short, or 0 until
- * it is first needed. Looking it up rules most members out without a division.
+ * it is first needed.
  */
 const CEILINGS = new Int16Array(101 << 16);
 
@@ -55,17 +46,22 @@ function findCeiling(least, tally) {
   return low;
 }
 
-function keepReaching(count, least, kept) {
-  let keptCount = 0;
-  for (let i = 0; i < count; i++) {
-    const ceiling = (CEILINGS[(least << 16) | tallies[i]] ||= findCeiling(least, tallies[i]));
-    if (differences[i] >= ceiling) continue;
-    const score = scoreOf(differences[i], tallies[i]);
-    if (score < least) continue;
-    kept.rows[keptCount] = rows[i];
-    kept.scores[keptCount++] = score;
+/** Never below 0, so someone whose scores equal the viewer's is always scored in full. */
+const allowanceFor = (least, tally) =>
+  (CEILINGS[(least << 16) | tally] ||= findCeiling(least, tally)) - 1;
+
+function grantAllowances({ answerCounts }, firstRow, lanes, least, countsUnanswered) {
+  let count = 0;
+  for (let left = lanes | 0; left !== 0; left &= (left - 1) | 0) {
+    const lane = 31 - Math.clz32(left & (-left | 0));
+    const counted = countIn(QUESTIONS, lane);
+    const common = countsUnanswered ? answerCounts[firstRow + lane] - counted : counted;
+    const tally = (common << 8) | countIn(ANSWERS, lane);
+    tallies[lane] = tally;
+    runningLanes[count] = lane;
+    allowances[count++] = allowanceFor(least, tally);
   }
-  return keptCount;
+  return count;
 }
 
 /** Scores one viewer's profile against blocks of members. */
@@ -94,7 +90,6 @@ export class Scorer {
   /** Comes before `scoreBlock`, with no wait between the two. */
   enter(bucket) {
     this.#bucket = bucket;
-    chooseScores(this.#patternScores);
     chooseColumns(QUESTIONS, this.#questions, bucket.bits.stride);
     chooseColumns(ANSWERS, this.#answers, bucket.bits.stride);
   }
@@ -104,8 +99,17 @@ export class Scorer {
     const bucket = this.#bucket;
     countColumns(QUESTIONS, this.#questions.length, bucket.bits.words, block);
     countColumns(ANSWERS, this.#answers.length, bucket.bits.words, block);
-    const count = listLanes(bucket, block * BLOCK_ROWS, lanes, this.#countsUnanswered);
-    findDifferences(bucket.scores, rows, count, differences);
-    return keepReaching(count, least, this);
+    const firstRow = block * BLOCK_ROWS;
+    const granted = grantAllowances(bucket, firstRow, lanes, least, this.#countsUnanswered);
+    const count = spendAllowances(this.#patternScores, bucket.scores, firstRow, granted);
+    let kept = 0;
+    for (let i = 0; i < count; i++) {
+      const tally = tallies[runningLanes[i]];
+      const score = scoreOf(allowanceFor(least, tally) - allowances[i], tally);
+      if (score < least) continue;
+      this.rows[kept] = firstRow + runningLanes[i];
+      this.scores[kept++] = score;
+    }
+    return kept;
   }
 }
