@@ -1,7 +1,7 @@
 import { seemsPending } from './connections.js';
 import { scanKey } from './dialect.js';
 
-const USERS_PER_READ = 5000;
+const USERS_PER_READ = 2500;
 
 const RANKED_COLUMNS = [
   'id',
