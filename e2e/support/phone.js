@@ -6,11 +6,16 @@ import { layCable } from './cable.js';
 
 const SCREENSHOTS = fileURLToPath(new URL('../screenshots/', import.meta.url));
 
-export const launchChromium = () =>
-  chromium.launch({
-    executablePath:
-      process.env.CHROMIUM ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
-  });
+const chromiumPath = () =>
+  process.env.CHROMIUM ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+
+export const launchChromium = () => chromium.launch({ executablePath: chromiumPath() });
+
+/** In place of a browser for `openPhone`: one that keeps its caches on disk, as a member's does. */
+export const chromiumWithProfile = {
+  newContext: (options) =>
+    chromium.launchPersistentContext('', { executablePath: chromiumPath(), ...options }),
+};
 
 /** Starts the app signed in, once: a reload must find only what the app itself saved. */
 function plantSession({ token, refreshToken, userId }) {
