@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../../context/theme.js';
 import { useReaction } from '../../../store/reactions.js';
@@ -17,6 +18,8 @@ export function ReactionButton({ post, kind }) {
   const { isOn, count } = useReaction(post, kind);
   const send = useSendReaction(post, kind);
   const isPlaying = useFlourish(post.id, isOn);
+  // The count and colour show in the tap's own frame; the flourish, dear to mount, in a later one.
+  const hasBegun = useDeferredValue(isPlaying) && isPlaying;
   const Flourish = FLOURISHES[kind];
   return (
     <CountButton
@@ -27,7 +30,11 @@ export function ReactionButton({ post, kind }) {
       onPress={() => send(!isOn)}
       style={isOn && { backgroundColor: colors[`${kind}Soft`] }}
     >
-      {isPlaying ? <Flourish size={SIZE} /> : <ReactionGlyph kind={kind} isOn={isOn} size={SIZE} />}
+      {hasBegun ? (
+        <Flourish size={SIZE} />
+      ) : (
+        <ReactionGlyph kind={kind} isOn={isOn && !isPlaying} size={SIZE} />
+      )}
     </CountButton>
   );
 }
