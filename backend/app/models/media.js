@@ -1,3 +1,5 @@
+import { inSlices } from './slices.js';
+
 export const findMedia = (db, key) =>
   db.selectFrom('media').selectAll().where('key', '=', key).executeTakeFirst();
 
@@ -37,13 +39,10 @@ const isUnused = (eb) =>
   );
 
 /** Takes unused photos from their owners, so that none can be attached while its files go. */
-export const disownUnusedMedia = (db, uploadedBefore) =>
-  db
-    .updateTable('media')
-    .set({ ownerId: null })
-    .where('createdAt', '<', uploadedBefore)
-    .where(isUnused)
-    .execute();
+export function disownUnusedMedia(db, uploadedBefore) {
+  const disowning = db.updateTable('media').set({ ownerId: null }).where(isUnused);
+  return inSlices(db, 'media', 'key', disowning.where('createdAt', '<', uploadedBefore));
+}
 
 export async function findAbandonedMediaKeys(db, uploadedBefore) {
   const query = db.selectFrom('media').select('key').where('ownerId', 'is', null).where(isUnused);

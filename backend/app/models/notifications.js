@@ -1,4 +1,5 @@
 import { readPage } from './paging.js';
+import { inSlices } from './slices.js';
 import { visibleTo } from './visibility/members.js';
 
 /** Stores a notification, or brings the one with its member, kind and target to the top. */
@@ -125,19 +126,14 @@ export const markTargetSeen = (db, userId, kind, targetId) =>
   seeing(db, userId).where('kind', '=', kind).where('targetId', '=', targetId).execute();
 
 /** Deletes those from before `time`, and those whose actors were all blocked or purged. */
-export const deleteStaleNotifications = (db, time) =>
-  db
+export function deleteStaleNotifications(db, time) {
+  const acts = (eb) =>
+    eb
+      .selectFrom('notificationActs')
+      .select('actorId')
+      .whereRef('notificationId', '=', 'notifications.id');
+  const stale = db
     .deleteFrom('notifications')
-    .where(({ eb, or, not, exists, selectFrom }) =>
-      or([
-        eb('createdAt', '<', time),
-        not(
-          exists(
-            selectFrom('notificationActs')
-              .select('actorId')
-              .whereRef('notificationId', '=', 'notifications.id'),
-          ),
-        ),
-      ]),
-    )
-    .execute();
+    .where((eb) => eb.or([eb('createdAt', '<', time), eb.not(eb.exists(acts(eb)))]));
+  return inSlices(db, 'notifications', 'id', stale);
+}

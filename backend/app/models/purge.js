@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { idList } from './dialect.js';
+import { inSlices } from './slices.js';
 
 export async function findUserIdsDeletedBefore(db, time) {
   const query = db.selectFrom('users').select('id').where('status', '=', 'deleted');
@@ -24,7 +26,17 @@ export async function deleteFinishedReports(db, now) {
   await db.deleteFrom('reports').where('id', 'in', finished).execute();
 }
 
-const mentions = (column, id) => sql`replace(${sql.ref(column)}, ${id}, '') != ${sql.ref(column)}`;
+/** Deletes the saved replies and the change log's entries that hold one of these members' ids. */
+export async function deleteMentionsOf(db, ids) {
+  if (ids.length === 0) return;
+  const mentioning = (table, column) =>
+    db.deleteFrom(table).where(sql`exists (
+      select 1 from ${idList(db, ids)} as ids
+      where replace(${sql.ref(column)}, ids.value, '') != ${sql.ref(column)}
+    )`);
+  await inSlices(db, 'replies', 'userId', mentioning('replies', 'reply'));
+  await inSlices(db, 'changes', 'id', mentioning('changes', 'data'));
+}
 
 /** Deletes a member's row. Foreign keys take all that is theirs, but for what this clears first. */
 export async function purgeUser(db, id) {
@@ -34,8 +46,6 @@ export async function purgeUser(db, id) {
     db.updateTable('reports').set({ note: '' }).where('reporterId', '=', id),
     db.updateTable('decisions').set({ note: '', targetId: null }).where('subjectId', '=', id),
     db.updateTable('decisions').set({ note: '' }).where('moderatorId', '=', id),
-    db.deleteFrom('replies').where(mentions('reply', id)),
-    db.deleteFrom('changes').where(mentions('data', id)),
     db.deleteFrom('users').where('id', '=', id),
   ];
   for (const step of steps) await step.execute();

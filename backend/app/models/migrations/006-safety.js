@@ -26,7 +26,8 @@ export async function up(db) {
       .addColumn('expiresAt', time),
     index('reportsByTarget', 'reports', ['targetId', 'state']),
     index('reportsByState', 'reports', ['state']),
-    index('reportsBySubject', 'reports', ['subjectId']),
+    index('reportsBySubject', 'reports', ['subjectId', 'state']),
+    index('reportsByExpiry', 'reports', ['expiresAt']).where('expiresAt', 'is not', null),
     index('reportsByReporter', 'reports', ['reporterId']),
 
     table('decisions')

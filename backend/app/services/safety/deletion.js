@@ -1,7 +1,9 @@
+import { setImmediate } from 'node:timers/promises';
 import { DAY } from '#core/time.js';
 import { deleteIdentities } from '../../models/identities.js';
 import {
   deleteFinishedReports,
+  deleteMentionsOf,
   expireReportsOf,
   findUserIdsDeletedBefore,
   purgeUser,
@@ -37,7 +39,11 @@ export async function deleteAccount(ctx) {
 
 export async function purgeDeletedAccounts(ctx) {
   await transact(ctx, ({ db, now }) => deleteFinishedReports(db, now));
-  for (const id of await findUserIdsDeletedBefore(ctx.db, ctx.now - PURGE_DELAY)) {
+  const ids = await findUserIdsDeletedBefore(ctx.db, ctx.now - PURGE_DELAY);
+  await deleteMentionsOf(ctx.db, ids);
+  for (const id of ids) {
     await transact(ctx, ({ db }) => purgeUser(db, id));
+    // Lets requests in between one member and the next.
+    await setImmediate();
   }
 }
