@@ -9,9 +9,10 @@ export async function openRanking({ db, bank, changeLog }) {
   let passCache;
 
   async function loadEveryone() {
-    index = new RankingIndex(bank);
+    const loading = new RankingIndex(bank);
+    for await (const users of readAllRankedUsers(db)) loading.put(users);
+    index = loading;
     passCache = createPassCache(db, index);
-    for await (const users of readAllRankedUsers(db)) index.put(users);
   }
 
   async function applyChanges(changes) {
@@ -38,11 +39,13 @@ export async function openRanking({ db, bank, changeLog }) {
 
     /** As the index's `rank`, leaving out the viewer's passes and `leftOutIds`. */
     async rank({ leftOutIds, ...request }) {
+      // Member numbers belong to one index, and a reload may replace it during the waits.
+      const current = index;
       const passed = await passCache.passedBy(request.viewer.id);
       await takeTurn();
-      const others = new Set(leftOutIds.map((id) => index.numberOf(id)));
+      const others = new Set(leftOutIds.map((id) => current.numberOf(id)));
       const isLeftOut = (number) => passed.has(number) || others.has(number);
-      return index.rank({ ...request, isLeftOut });
+      return current.rank({ ...request, isLeftOut });
     },
   };
 }

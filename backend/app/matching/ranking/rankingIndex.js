@@ -13,9 +13,10 @@ import { withRoom } from './withRoom.js';
  * Every onboarded member, in memory, for exact ranking.
  *
  * A member has a number (memberNumbers.js) and one row in one bucket (bucket.js). A row is a bit in
- * each of many columns (columns.js), the pattern scores (patternScores.js) and three facts (fit.js), all
- * in flat arrays. Ranking skips the buckets that cannot fit and reads the rest in blocks of 32 rows:
- * who fits, then their scores (scorer.js), of which the best go on a shortlist (shortlist.js).
+ * each of many columns (columns.js), the pattern scores (patternScores.js) and three facts
+ * (fit.js), all in flat arrays. Ranking skips the buckets that cannot fit and reads the rest in
+ * blocks of 32 rows: who fits, then their scores (scorer.js), of which the best go on a shortlist
+ * (shortlist.js).
  *
  * Members are given as `{ id, discoverable, birthDate, intent, gender, interestedIn, ageMin,
  * ageMax, distanceKm, showDistance, lat, lng, packedProfile, answerCount }`.
