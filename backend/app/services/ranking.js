@@ -27,7 +27,7 @@ export async function openRanking({ db, bank, changeLog }) {
 
   const { catchUp } = await changeLog.follow(applyChanges, loadEveryone);
 
-  // One ranking to a turn of the event loop, so that a burst of them cannot shut other requests out.
+  // One piece of ranking to a turn of the event loop, so that other requests get in between.
   let lastTurn = Promise.resolve();
   const takeTurn = () => (lastTurn = lastTurn.then(() => setImmediate()));
 
@@ -45,7 +45,7 @@ export async function openRanking({ db, bank, changeLog }) {
       await takeTurn();
       const others = new Set(leftOutIds.map((id) => current.numberOf(id)));
       const isLeftOut = (number) => passed.has(number) || others.has(number);
-      return current.rank({ ...request, isLeftOut });
+      return current.rank({ ...request, isLeftOut, pause: takeTurn });
     },
   };
 }

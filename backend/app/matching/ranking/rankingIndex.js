@@ -9,6 +9,9 @@ import { Scorer } from './scorer.js';
 import { NO_SCORE, Shortlist } from './shortlist.js';
 import { withRoom } from './withRoom.js';
 
+/** About 5 ms of work. */
+const ROWS_BETWEEN_PAUSES = 100_000;
+
 /**
  * Every onboarded member, in memory, for exact ranking.
  *
@@ -62,9 +65,10 @@ export class RankingIndex {
 
   /**
    * The best `limit` members who fit the viewer, as `{ id, compatibility }`.
-   * `after` is the last of the page before, and `isLeftOut` is asked about member numbers.
+   * `after` is the last of the page before, and `isLeftOut` is asked about member numbers. A long
+   * ranking awaits `pause` between buckets, and members may change meanwhile.
    */
-  rank({ viewer, now, limit, after, isLeftOut }) {
+  async rank({ viewer, now, limit, after, isLeftOut, pause }) {
     const search = {
       viewerNumber: this.#numbers.find(viewer.id),
       fit: new Fit(viewer, now),
@@ -73,13 +77,16 @@ export class RankingIndex {
     };
     const scorer = this.#scorerFor(viewer);
     const buckets = this.#buckets.filter((bucket) => search.fit.mayBeIn(bucket));
-    for (const bucket of buckets) {
-      if (scorer && bucket.isScored) this.#scanScored(bucket, scorer, search);
-    }
-    if (search.shortlist.leastScore === NO_SCORE) {
-      for (const bucket of buckets) {
-        if (!scorer || !bucket.isScored) this.#scanUnscored(bucket, search);
-      }
+    const hasScores = (bucket) => scorer !== null && bucket.isScored;
+    let rowsRead = 0;
+    for (const bucket of buckets.sort((a, b) => b.isScored - a.isScored)) {
+      if (hasScores(bucket)) this.#scanScored(bucket, scorer, search);
+      else if (search.shortlist.leastScore === NO_SCORE) this.#scanUnscored(bucket, search);
+      else break;
+      rowsRead += bucket.size;
+      if (rowsRead < ROWS_BETWEEN_PAUSES) continue;
+      rowsRead = 0;
+      await pause?.();
     }
     return search.shortlist.members();
   }

@@ -42,17 +42,18 @@ function indexOf(members, questionCount = 20) {
   return index;
 }
 
-function everyPage(index, { limit = 20, now = NOW, isLeftOut = () => false, viewer }) {
+async function everyPage(index, { limit = 20, now = NOW, isLeftOut = () => false, viewer }) {
   const found = [];
   for (;;) {
-    const page = index.rank({ viewer, now, limit, after: found.at(-1), isLeftOut });
+    const page = await index.rank({ viewer, now, limit, after: found.at(-1), isLeftOut });
     expect(page.length).toBeLessThanOrEqual(limit);
     found.push(...page);
     if (page.length < limit) return found;
   }
 }
 
-const sees = (viewer, member, now) => everyPage(indexOf([member]), { viewer, now }).length === 1;
+const sees = async (viewer, member, now) =>
+  (await everyPage(indexOf([member]), { viewer, now })).length === 1;
 
 const mostly = (usual, rare) => fc.oneof({ arbitrary: usual, weight: 4 }, rare);
 const listOf = (item, length) => fc.array(item, { minLength: length, maxLength: length });
@@ -151,25 +152,31 @@ function replay({ questionCount, changes }) {
 }
 
 describe('after any sequence of changes', () => {
-  test('every page equals a plain scan', () => {
+  test('every page equals a plain scan', async () => {
     const anyDay = fc.constantFrom('2027-06-15', '2027-02-28', '2027-03-01', '2028-02-29');
     const anyLeftOut = fc.array(fc.nat(59).map(idFor));
     const anyLimit = fc.integer({ min: 1, max: 8 });
     let compared = 0;
-    fc.assert(
-      fc.property(anyHistory, anyDay, anyLeftOut, anyLimit, (history, day, leftOut, limit) => {
-        const { index, members } = replay(history);
-        const now = Date.parse(`${day}T23:59:59Z`);
-        const numbers = new Set(leftOut.map((id) => index.numberOf(id)));
-        const isLeftOut = (number) => numbers.has(number);
-        for (const viewer of members) {
-          const expected = plainScan({ viewer, members, now }).filter(
-            ({ id }) => !leftOut.includes(id),
-          );
-          expect(everyPage(index, { viewer, now, limit, isLeftOut })).toEqual(expected);
-          compared += expected.length;
-        }
-      }),
+    await fc.assert(
+      fc.asyncProperty(
+        anyHistory,
+        anyDay,
+        anyLeftOut,
+        anyLimit,
+        async (history, day, leftOut, limit) => {
+          const { index, members } = replay(history);
+          const now = Date.parse(`${day}T23:59:59Z`);
+          const numbers = new Set(leftOut.map((id) => index.numberOf(id)));
+          const isLeftOut = (number) => numbers.has(number);
+          for (const viewer of members) {
+            const expected = plainScan({ viewer, members, now }).filter(
+              ({ id }) => !leftOut.includes(id),
+            );
+            expect(await everyPage(index, { viewer, now, limit, isLeftOut })).toEqual(expected);
+            compared += expected.length;
+          }
+        },
+      ),
       { numRuns: 60 },
     );
     expect(compared).toBeGreaterThan(10_000);
@@ -201,7 +208,7 @@ test('a bank with more questions than the index can count is refused', () => {
   expect(() => new RankingIndex(bankOf(256))).toThrow('at most 255 questions');
 });
 
-test('buckets of many blocks equal a plain scan while members leave and return', () => {
+test('buckets of many blocks equal a plain scan while members leave and return', async () => {
   const members = fc
     .sample(anyProfile(155), 400)
     .map((profile, number) => someone(number, { ...profile, ageMin: 18 + (number % 20) }));
@@ -211,7 +218,7 @@ test('buckets of many blocks equal a plain scan while members leave and return',
   const present = members.filter((_, number) => number % 3 < 2);
   for (const viewer of present.slice(0, 30)) {
     const expected = plainScan({ viewer, members: present, now: NOW });
-    expect(everyPage(index, { viewer })).toEqual(expected);
+    expect(await everyPage(index, { viewer })).toEqual(expected);
     expect(index.compatibleWith(viewer, 0)).toHaveLength(
       viewer.answerCount < 20
         ? 0
@@ -228,47 +235,67 @@ test('a removed or unknown member has no score', () => {
   expect(index.compatibilityWith(someone(1))('nobody')).toBeNull();
 });
 
-test('ties keep their order however the index was filled, and differ between viewers', () => {
+test('ties keep their order however the index was filled, and differ between viewers', async () => {
   const members = Array.from({ length: 500 }, (_, number) => someone(number));
   const [first, second] = members;
-  const order = everyPage(indexOf(members), { viewer: first });
+  const order = await everyPage(indexOf(members), { viewer: first });
   expect(order).toHaveLength(499);
-  expect(everyPage(indexOf(members.toReversed()), { viewer: first })).toEqual(order);
-  expect(everyPage(indexOf(members), { viewer: second }).slice(0, 20)).not.toEqual(
+  expect(await everyPage(indexOf(members.toReversed()), { viewer: first })).toEqual(order);
+  expect((await everyPage(indexOf(members), { viewer: second })).slice(0, 20)).not.toEqual(
     order.slice(0, 20),
   );
 });
 
-test('two ids with the same hash stay two members, on separate pages', () => {
+test('two ids with the same hash stay two members, on separate pages', async () => {
   const twins = ['E8luzRDbd2MgyGmj', 'npQ4q1Jj0yJaPwmH'];
   expect(hashOfId(twins[0])).toBe(hashOfId(twins[1]));
   const index = indexOf(twins.map((id) => someone(0, { id })));
-  expect(everyPage(index, { viewer: someone(1), limit: 1 }).map(({ id }) => id)).toEqual(twins);
+  expect((await everyPage(index, { viewer: someone(1), limit: 1 })).map(({ id }) => id)).toEqual(
+    twins,
+  );
 });
 
-test('the range reaches across the date line and over a pole', () => {
+test('the range reaches across the date line and over a pole', async () => {
   const fiji = someone(1, { lat: -16.8, lng: 179.99, distanceKm: 3 });
-  expect(sees(fiji, someone(2, { lat: -16.8, lng: -179.99 }))).toBe(true);
-  expect(sees(fiji, someone(2, { lat: -16.8, lng: -179.95 }))).toBe(false);
+  expect(await sees(fiji, someone(2, { lat: -16.8, lng: -179.99 }))).toBe(true);
+  expect(await sees(fiji, someone(2, { lat: -16.8, lng: -179.95 }))).toBe(false);
   const arctic = someone(1, { lat: 89.9, lng: 10, distanceKm: 23 });
-  expect(sees(arctic, someone(2, { lat: 89.9, lng: -170 }))).toBe(true);
-  expect(sees(arctic, someone(2, { lat: 89.88, lng: -170 }))).toBe(false);
+  expect(await sees(arctic, someone(2, { lat: 89.9, lng: -170 }))).toBe(true);
+  expect(await sees(arctic, someone(2, { lat: 89.88, lng: -170 }))).toBe(false);
 });
 
-test('a member who hides their distance is found by the coarser cell only', () => {
+test('a member who hides their distance is found by the coarser cell only', async () => {
   const hidden = someone(2, { lat: 40.44, lng: -3.66, showDistance: false });
-  expect(sees(someone(1, { lat: 40.44, lng: -3.66, distanceKm: 1 }), hidden)).toBe(false);
-  expect(sees(someone(1, { lat: 40.4, lng: -3.7, distanceKm: 1 }), hidden)).toBe(true);
+  expect(await sees(someone(1, { lat: 40.44, lng: -3.66, distanceKm: 1 }), hidden)).toBe(false);
+  expect(await sees(someone(1, { lat: 40.4, lng: -3.7, distanceKm: 1 }), hidden)).toBe(true);
 });
 
 test.each([
   ['1997-06-15', '2027-06-14T23:59:59Z', '2027-06-15T00:00:00Z'],
   ['1996-02-29', '2026-02-28T23:59:59Z', '2026-03-01T00:00:00Z'],
-])('someone born on %s turns 30 at midnight UTC, on both sides', (birthDate, eve, birthday) => {
-  const member = someone(2, { birthDate });
-  const seenOn = (viewer, other) =>
-    [eve, birthday].map((at) => sees(viewer, other, Date.parse(at)));
-  expect(seenOn(someone(1, { ageMin: 30 }), member)).toEqual([false, true]);
-  expect(seenOn(someone(1, { ageMax: 29 }), member)).toEqual([true, false]);
-  expect(seenOn(member, someone(1, { ageMin: 30 }))).toEqual([false, true]);
+])(
+  'someone born on %s turns 30 at midnight UTC, on both sides',
+  async (birthDate, eve, birthday) => {
+    const member = someone(2, { birthDate });
+    const seenOn = (viewer, other) =>
+      Promise.all([eve, birthday].map((at) => sees(viewer, other, Date.parse(at))));
+    expect(await seenOn(someone(1, { ageMin: 30 }), member)).toEqual([false, true]);
+    expect(await seenOn(someone(1, { ageMax: 29 }), member)).toEqual([true, false]);
+    expect(await seenOn(member, someone(1, { ageMin: 30 }))).toEqual([false, true]);
+  },
+);
+
+test('a long ranking pauses, and lists once someone who changes bucket meanwhile', async () => {
+  const viewer = someone(0);
+  const unlike = someone(0, profileOf(Array(PATTERNS.length).fill(0), Array(20).fill(2)));
+  const crowd = Array.from({ length: 100_000 }, (_, at) => ({ ...unlike, id: idFor(10 + at) }));
+  const index = indexOf([someone(1), ...crowd, someone(2, { gender: 'man' })]);
+  let pauses = 0;
+  const pause = async () => {
+    pauses += 1;
+    index.put([someone(1, { gender: 'man' })]);
+  };
+  const page = await index.rank({ viewer, now: NOW, limit: 3, isLeftOut: () => false, pause });
+  expect(pauses).toBe(1);
+  expect(page.map(({ compatibility }) => compatibility)).toEqual([100, 100, 35]);
 });

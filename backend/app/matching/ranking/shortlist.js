@@ -40,6 +40,8 @@ export class Shortlist {
   /** Takes a member whom `mayTake` let through. */
   offer(number, score, merit) {
     if (merit === this.#after.merit && this.#numbers.idOf(number) <= this.#after.id) return;
+    // Someone who changes bucket during a pause can be met twice.
+    if (this.#entries.some((entry) => entry.number === number)) return;
     const entry = { number, score, merit };
     const entries = this.#entries;
     let place = entries.length;
