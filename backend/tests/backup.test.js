@@ -31,6 +31,10 @@ beforeAll(async () => {
   await Promise.all([comment(partner, post), react(partner, post), report(partner, 'post', post)]);
   await sendMessage(partner, conversationId, AWKWARD_TEXT);
   await playRound(author, partner, 3);
+  // More rows than one read or one insert takes.
+  await server.transact(({ emit }) => {
+    for (let number = 0; number < 5500; number++) emit('counted', { number });
+  });
 });
 
 async function backupOf(config) {
