@@ -26,7 +26,7 @@ export async function deleteFinishedReports(db, now) {
   await db.deleteFrom('reports').where('id', 'in', finished).execute();
 }
 
-/** Deletes the saved replies and the change log's entries that hold one of these members' ids. */
+/** Deletes the passes, saved replies and entries of the change log that name these members. */
 export async function deleteMentionsOf(db, ids) {
   if (ids.length === 0) return;
   const mentioning = (table, column) =>
@@ -34,6 +34,8 @@ export async function deleteMentionsOf(db, ids) {
       select 1 from ${idList(db, ids)} as ids
       where replace(${sql.ref(column)}, ids.value, '') != ${sql.ref(column)}
     )`);
+  const passes = db.deleteFrom('passes').where('passedId', 'in', idList(db, ids));
+  await inSlices(db, 'passes', 'userId', passes);
   await inSlices(db, 'replies', 'userId', mentioning('replies', 'reply'));
   await inSlices(db, 'changes', 'id', mentioning('changes', 'data'));
 }

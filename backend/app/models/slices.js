@@ -1,12 +1,18 @@
 import { setImmediate } from 'node:timers/promises';
+import { isPostgres } from './dialect.js';
 
 const ROWS_PER_SLICE = 2000;
 
 /**
  * Runs an update or a delete over a whole table, a slice of its indexed `column` at a time.
  * SQLite works in the server's own thread, so requests get their turn between slices.
+ * PostgreSQL holds nobody up, and is quicker with the whole table at once.
  */
 export async function inSlices(db, table, column, query) {
+  if (isPostgres(db)) {
+    await query.execute();
+    return;
+  }
   let after;
   do {
     const rest = (rows) => (after === undefined ? rows : rows.where(column, '>', after));

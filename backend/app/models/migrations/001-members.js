@@ -119,12 +119,13 @@ export async function up(db) {
       .addColumn('createdAt', time, required)
       .addPrimaryKeyConstraint('skipsKey', ['userId', 'questionId']),
 
+    // `passedId` has no foreign key, whose index would scatter a member's passes over the disk.
+    // The purge clears it.
     table('passes')
       .addColumn('userId', id, memberKey)
-      .addColumn('passedId', id, memberKey)
+      .addColumn('passedId', id, required)
       .addColumn('createdAt', time, required)
       .addPrimaryKeyConstraint('passesKey', ['userId', 'passedId']),
-    index('passesByPassed', 'passes', ['passedId']),
 
     table('blocks')
       .addColumn('blockerId', id, memberKey)
