@@ -94,7 +94,7 @@ describe('a round', () => {
     expect(await refusal(four)).toBe('400 missingGuesses');
     expect(await refusal({})).toBe('400 missingGuesses');
     expect(await refusal({ ...four, [foreign]: valueAt(foreign, 0) })).toBe('400 foreignQuestion');
-    for (const value of ['nothing', 0, 6, 2.5]) {
+    for (const value of ['no-such-option', 0, 6, 2.5]) {
       expect(await refusal({ ...all, [first]: value })).toBe('400 invalidAnswer');
     }
     expect((await lockIn(guesser, game, 5)).correctCount).toBe(5);
