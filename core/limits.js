@@ -41,6 +41,8 @@ export const POST_PHOTOS_MAX = 4;
 export const POSTS_PER_DAY = 30;
 export const COMMENT_MAX_LENGTH = 500;
 export const MESSAGE_MAX_LENGTH = 2000;
+/** A notification counts this many others, and then says that there are more. */
+export const OTHERS_COUNTED_MAX = 999;
 
 export const REPORT_NOTE_MAX_LENGTH = 500;
 export const REPORTS_PER_DAY = 20;

@@ -1,5 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { DAY, SECOND } from '#core/time.js';
+import { createAccount } from '../app/services/accounts.js';
+import { notify } from '../app/services/notifications.js';
 import { caughtUp, chattingPair, joinLive, sendMessage, setStatus } from './support/chat.js';
 import { comment, react, share, unreact } from './support/posts.js';
 import { sharedServer } from './support/server.js';
@@ -145,4 +147,22 @@ test('the test trigger reaches the caller’s socket with its target, and stores
   await member.post('/notifications/test', { target });
   expect(await member.socket.next('notification:test')).toEqual({ target });
   expect(await kindsOf(member)).toEqual([]);
+});
+
+test('a notification counts up to 999 others', async () => {
+  const author = await server.join();
+  const news = { userId: author.id, kind: 'reaction', target: { type: 'post', id: 'post' } };
+  const addFans = (count) =>
+    server.transact(async (ctx) => {
+      for (let fan = 0; fan < count; fan++) {
+        const profile = { onboarded: true, displayName: 'Fan', birthDate: '1990-01-01' };
+        const viewer = await createAccount(ctx, profile);
+        await notify({ ...ctx, viewer }, { ...news, actorId: viewer.id, detail: 'heart' });
+      }
+    });
+
+  await addFans(999);
+  expect(await author.all('/notifications')).toMatchObject([{ othersCount: 998 }]);
+  await addFans(3);
+  expect(await author.all('/notifications')).toMatchObject([{ othersCount: 999 }]);
 });

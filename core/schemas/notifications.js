@@ -27,7 +27,7 @@ export const notification = z.object({
   id,
   kind,
   target: notificationTarget,
-  /** Who acted last, and how many others did the same. */
+  /** Who acted last, and how many others did the same, up to `OTHERS_COUNTED_MAX`. */
   actor: member,
   othersCount: z.int(),
   /** The kinds of reaction, or the game's mode. */

@@ -1,3 +1,4 @@
+import { OTHERS_COUNTED_MAX } from '#core/limits.js';
 import { readPage } from './paging.js';
 import { inSlices } from './slices.js';
 import { visibleTo } from './visibility/members.js';
@@ -62,27 +63,25 @@ const visibleActs = (db, viewerId) =>
 const actsOfNotification = (db, viewerId) =>
   visibleActs(db, viewerId).whereRef('act.notificationId', '=', 'notifications.id');
 
-/** Who acted last on each notification, how many did, and its details, of which there are at most two. */
+/** Enough to reach the highest count shown, as a member has at most two acts on a notification. */
+const ACTS_TALLIED = 2 * (OTHERS_COUNTED_MAX + 1);
+
+/** Of each notification's newest acts: who was last, how many acted, and the one or two details. */
 export async function tallyActs(db, viewerId, ids) {
   if (ids.length === 0) return [];
-  const lastActor = actsOfNotification(db, viewerId)
-    .select('act.actorId')
-    .orderBy('act.createdAt', 'desc')
-    .limit(1);
-  const tally = visibleActs(db, viewerId)
-    .select([
-      'act.notificationId',
-      db.fn.count('act.actorId').distinct().as('actorCount'),
-      db.fn.min('act.detail').as('firstDetail'),
-      db.fn.max('act.detail').as('lastDetail'),
-    ])
-    .where('act.notificationId', 'in', ids)
-    .groupBy('act.notificationId');
+  const newest = actsOfNotification(db, viewerId).orderBy('act.createdAt', 'desc');
+  const tallied = newest.select(['act.actorId', 'act.detail']).limit(ACTS_TALLIED).as('tallied');
+  const over = (aggregate, name) => db.selectFrom(tallied).select(aggregate.as(name)).as(name);
   return db
-    .selectFrom(tally.as('tally'))
-    .innerJoin('notifications', 'notifications.id', 'tally.notificationId')
-    .selectAll('tally')
-    .select(lastActor.as('lastActorId'))
+    .selectFrom('notifications')
+    .select([
+      'notifications.id as notificationId',
+      newest.select('act.actorId').limit(1).as('lastActorId'),
+      over(db.fn.count('actorId').distinct(), 'actorCount'),
+      over(db.fn.min('detail'), 'firstDetail'),
+      over(db.fn.max('detail'), 'lastDetail'),
+    ])
+    .where('notifications.id', 'in', ids)
     .execute();
 }
 

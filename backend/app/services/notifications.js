@@ -1,3 +1,4 @@
+import { OTHERS_COUNTED_MAX } from '#core/limits.js';
 import { TOPIC_OF_KIND } from '#core/schemas/notifications.js';
 import { toIso } from '#core/time.js';
 import { orNotFound } from '../errors.js';
@@ -87,7 +88,7 @@ async function presentNotifications(ctx, rows) {
       kind: row.kind,
       target: { type: row.targetType, id: row.targetId, postId: row.postId ?? undefined },
       actor,
-      othersCount: tally.actorCount - 1,
+      othersCount: Math.min(tally.actorCount - 1, OTHERS_COUNTED_MAX),
       details: [...new Set([tally.firstDetail, tally.lastDetail])].filter(Boolean),
       seen: Boolean(row.seen),
       createdAt: toIso(row.createdAt),
